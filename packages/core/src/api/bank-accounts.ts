@@ -1,0 +1,5 @@
+import type { Refusals, Routes } from './route';
+
+export const bankAccountRefusals = {} as const satisfies Refusals;
+
+export const bankAccountRoutes = {} as const satisfies Routes;

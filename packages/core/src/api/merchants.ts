@@ -1,0 +1,5 @@
+import type { Refusals, Routes } from './route';
+
+export const merchantRefusals = {} as const satisfies Refusals;
+
+export const merchantRoutes = {} as const satisfies Routes;

@@ -1,0 +1,5 @@
+import type { Refusals, Routes } from './route';
+
+export const operatorRefusals = {} as const satisfies Refusals;
+
+export const operatorRoutes = {} as const satisfies Routes;
