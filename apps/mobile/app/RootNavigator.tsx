@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useMe } from '@/api/me';
+import { AuthPromptHost } from '@/screens/authMethods/AuthPromptHost';
+import { PushListener } from '@/screens/notifications/PushListener';
+import { SignInFlow } from '@/screens/signIn/SignInFlow';
+import { useSession } from '@/stores/session';
+import { moneyLayout } from './moneyLayout';
+import { stackScreens, type StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator(): ReactElement {
+  const { data: me } = useMe();
+  const mayEnter = useSession(({ session, isOnboarding }) => session !== null && !isOnboarding);
+  const isReady = mayEnter && me?.step === 'ready';
+
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isReady ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {stackScreens.map(([name, { component, money, options }]) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} layout={money && moneyLayout} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInFlow} />
+        )}
+      </Stack.Navigator>
+      <AuthPromptHost />
+      {isReady && <PushListener />}
+    </>
+  );
+}

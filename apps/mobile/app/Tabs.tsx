@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
+import { PayQrScreen } from '@/screens/pay/PayQrScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { moneyLayout } from './moneyLayout';
+import type { TabParams } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator initialRouteName="Home" backBehavior="initialRoute" screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="PayQr" component={PayQrScreen} layout={moneyLayout} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import type { cardRefusals } from '@voucher/core/api';
+import type { RefusalTexts } from '../types';
+
+export const cards = {
+  refusals: {} satisfies RefusalTexts<typeof cardRefusals>,
+};

@@ -1,0 +1,3 @@
+export function AuthPromptHost(): null {
+  return null;
+}

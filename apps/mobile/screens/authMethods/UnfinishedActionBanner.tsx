@@ -1,0 +1,3 @@
+export function UnfinishedActionBanner(): null {
+  return null;
+}

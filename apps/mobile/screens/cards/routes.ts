@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/app/screenTable';
+
+export type CardParams = {
+  Cards: undefined;
+};
+
+export const cardScreens: Partial<ScreenTable<CardParams>> = {};

@@ -1,0 +1,3 @@
+export function ReceivedGiftCards(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecentRecipients(): null {
+  return null;
+}

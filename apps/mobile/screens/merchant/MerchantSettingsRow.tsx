@@ -1,0 +1,3 @@
+export function MerchantSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ModeSwitch(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PayQrScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/app/screenTable';
+
+export type SettingsParams = {
+  Permissions: undefined;
+};
+
+export const settingsScreens: Partial<ScreenTable<SettingsParams>> = {};

@@ -1,0 +1,3 @@
+export function SignInFlow(): null {
+  return null;
+}

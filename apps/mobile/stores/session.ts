@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Tokens } from '@voucher/core/api';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { closeCache, openCache } from '@/api/queryClient';
+import { secureStorage } from '@/services/secureStorage';
+import { randomSecret } from '@/utils/randomSecret';
+
+const SESSION_KEY = 'session';
+const DEVICE_SECRET_KEY = 'deviceSecret';
+const INSTALLED_KEY = 'installed';
+
+export interface Session extends Tokens {
+  /** Names one sign-in. It outlasts token rotation, and ties the cached data to its user. */
+  id: string;
+}
+
+type EndReason = 'signedOut' | 'expired';
+
+interface SessionState {
+  session: Session | null;
+  /** 64 hex digits, made at first launch. */
+  deviceSecret: string;
+  /** Keeps the sign-in flow up for its optional last steps, when the server is already content. */
+  isOnboarding: boolean;
+  endReason: EndReason | null;
+}
+
+export const useSession = create<SessionState>(() => ({
+  session: null,
+  deviceSecret: '',
+  isOnboarding: false,
+  endReason: null,
+}));
+
+/** iOS keeps secure entries after an uninstall, and a new install must not inherit a sign-in. */
+async function forgetEarlierInstall(): Promise<void> {
+  if (await AsyncStorage.getItem(INSTALLED_KEY)) return;
+  await Promise.all([secureStorage.remove(SESSION_KEY), secureStorage.remove(DEVICE_SECRET_KEY)]);
+  await AsyncStorage.setItem(INSTALLED_KEY, 'true');
+}
+
+async function loadDeviceSecret(): Promise<string> {
+  const saved = await secureStorage.get(DEVICE_SECRET_KEY);
+  if (saved) return saved;
+  const made = randomSecret();
+  await secureStorage.set(DEVICE_SECRET_KEY, made);
+  return made;
+}
+
+export async function restoreSession(): Promise<void> {
+  await forgetEarlierInstall();
+  const [deviceSecret, saved] = await Promise.all([
+    loadDeviceSecret(),
+    secureStorage.get(SESSION_KEY),
+  ]);
+  const session = saved ? (JSON.parse(saved) as Session) : null;
+  await (session ? openCache(session.id) : closeCache());
+  useSession.setState({ deviceSecret, session });
+}
+
+export async function startSession(tokens: Tokens): Promise<void> {
+  const session = { ...tokens, id: randomUUID() };
+  await secureStorage.set(SESSION_KEY, JSON.stringify(session));
+  await openCache(session.id);
+  useSession.setState({ session, endReason: null });
+}
+
+/** Does nothing if that sign-in has ended meanwhile. */
+export async function renewTokens(id: string, tokens: Tokens): Promise<void> {
+  if (useSession.getState().session?.id !== id) return;
+  const session = { ...tokens, id };
+  useSession.setState({ session });
+  await secureStorage.set(SESSION_KEY, JSON.stringify(session));
+}
+
+/** Forgets the tokens and wipes the cached data. `signOut` also tells the server. */
+export async function endSession(endReason: EndReason): Promise<void> {
+  useSession.setState({ session: null, isOnboarding: false, endReason });
+  await Promise.all([secureStorage.remove(SESSION_KEY), closeCache()]);
+}
+
+export function setOnboarding(isOnboarding: boolean): void {
+  useSession.setState({ isOnboarding });
+}
