@@ -8,7 +8,7 @@ export type PhoneReading =
 
 /** Reads a Korean mobile number however it is written, into the stored form: 01023456789. */
 export function readPhone(typed: string): PhoneReading {
-  const parsed = parsePhoneNumberFromString(plainText(typed).trim(), {
+  const parsed = parsePhoneNumberFromString(plainText(typed).replace(/[()]/g, '').trim(), {
     defaultCountry: 'KR',
     extract: false,
   });

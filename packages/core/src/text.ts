@@ -7,7 +7,8 @@ const INVISIBLE =
 
 /** Undoes what keyboards, contact lists and spreadsheets add: wide forms and invisible marks. */
 export function plainText(typed: string): string {
-  return typed.normalize('NFKC').replace(INVISIBLE, '');
+  // Marks go first: one inside a decomposed syllable would keep it from composing.
+  return typed.replace(INVISIBLE, '').normalize('NFKC');
 }
 
 /** The digits of a number typed with spaces, dots or dashes; null if it holds anything else. */
