@@ -1,0 +1,93 @@
+import type { Benefit, MerchantCategory } from '@voucher/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../platform/columns';
+import { users } from '../sign-in/tables';
+
+export const merchants = pgTable(
+  'merchants',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    merchantCode: text().notNull().unique(),
+    name: text().notNull(),
+    bizRegNo: text().notNull(),
+    category: text().$type<MerchantCategory>().notNull(),
+    province: text().notNull(),
+    district: text().notNull(),
+    address: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    hours: text().notNull().default(''),
+    phone: text().notNull().default(''),
+    description: text().notNull().default(''),
+    online: boolean().notNull().default(false),
+    mallUrl: text(),
+    status: text().$type<'Pending' | 'Approved' | 'Rejected' | 'Suspended'>().notNull(),
+    rejectReason: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index().on(t.ownerId),
+    uniqueIndex()
+      .on(t.bizRegNo)
+      .where(sql`${t.status} <> 'Rejected'`),
+    index()
+      .on(t.province, t.district, t.name, t.id)
+      .where(sql`${t.status} = 'Approved'`),
+    // At Korea's latitude a degree of longitude is 0.81 of a degree of latitude.
+    index('merchants_position_index')
+      .using('gist', sql`point(${t.lng} * 0.81, ${t.lat})`)
+      .where(sql`${t.status} = 'Approved'`),
+  ],
+);
+
+/** The owner has a row too. */
+export const employees = pgTable(
+  'employees',
+  {
+    id: uuid().primaryKey(),
+    merchantId: uuid()
+      .notNull()
+      .references(() => merchants.id),
+    userId: uuid().references(() => users.id),
+    phone: text().notNull(),
+    role: text().$type<'Owner' | 'Staff'>().notNull(),
+    status: text().$type<'Invited' | 'Active' | 'Removed'>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    uniqueIndex()
+      .on(t.merchantId, t.phone)
+      .where(sql`${t.status} <> 'Removed'`),
+    index().on(t.userId),
+    index().on(t.phone),
+  ],
+);
+
+export const promotions = pgTable(
+  'promotions',
+  {
+    id: uuid().primaryKey(),
+    merchantId: uuid()
+      .notNull()
+      .references(() => merchants.id),
+    title: text().notNull(),
+    benefitType: text().$type<Benefit['benefitType']>().notNull(),
+    value: integer().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+  },
+  (t) => [index().on(t.merchantId, t.endsAt)],
+);
