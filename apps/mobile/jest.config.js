@@ -1,0 +1,40 @@
+/** Packages that ship only untranspiled or ES module code. */
+const TRANSPILED = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  '@gorhom',
+];
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babel] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+      // Its Node build, so that tests can reach a real server over HTTP.
+      '^axios$': require.resolve('axios'),
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };

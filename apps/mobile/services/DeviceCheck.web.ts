@@ -1,0 +1,2 @@
+// A browser has nothing to inspect.
+export { DeviceCheck } from './DeviceCheck.fake';

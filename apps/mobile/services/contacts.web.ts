@@ -1,0 +1,3 @@
+import type { Contacts } from './contacts';
+
+export const contacts: Contacts = { pick: async () => null };

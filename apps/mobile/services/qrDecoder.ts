@@ -1,0 +1,2 @@
+// On a phone, the camera decodes QR codes itself.
+export {};
