@@ -16,6 +16,7 @@ jest.mock(
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
+jest.mock('@/services/MapView', () => require('./MapView'));
 
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = require('node:crypto');
@@ -27,8 +28,9 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+type Options = { keychainService: string; requireAuthentication: boolean };
+
 jest.mock('expo-secure-store', () => {
-  type Options = { keychainService: string; requireAuthentication: boolean };
   const entry = (key: string, options: Options) => `${options.keychainService}/${key}`;
   function prompt({ requireAuthentication }: Options) {
     if (!requireAuthentication) return;
