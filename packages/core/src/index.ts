@@ -1,5 +1,6 @@
 export * from './address';
 export * from './bank-accounts';
+export * from './banks';
 export * from './cards';
 export * from './confirmation';
 export * from './fraud';
@@ -15,6 +16,7 @@ export * from './names';
 export * from './nearby';
 export * from './phones';
 export * from './promotions';
+export * from './refund-policy';
 export * from './refusal';
 export * from './store-qr';
 export * from './text';
