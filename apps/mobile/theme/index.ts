@@ -42,7 +42,12 @@ export const radius = { small: 12, row: 16, card: 20, sheet: 24, round: 999 } as
 
 export const sizes = { touch: 48, button: 54, key: 72 } as const;
 
-export type FontWeight = 'regular' | 'semibold';
+/** Manrope has no Hangul, so each weight is two families. */
+export const fontFamilies = {
+  regular: { latin: 'Manrope-Regular', hangul: 'Pretendard-Regular' },
+  semibold: { latin: 'Manrope-SemiBold', hangul: 'Pretendard-SemiBold' },
+} as const;
+export type FontWeight = keyof typeof fontFamilies;
 
 export const typeScale = {
   giant: { fontSize: 44, lineHeight: 56, weight: 'semibold' },
@@ -60,3 +65,6 @@ export type TextVariant = keyof typeof typeScale;
 export const raised: ViewStyle = { boxShadow: '0 6px 16px rgba(30, 63, 191, 0.28)' };
 
 export const pressedLook: ViewStyle = { opacity: 0.6 };
+
+/** On a tablet or in a browser, the app keeps to a phone's width. */
+export const column: ViewStyle = { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center' };

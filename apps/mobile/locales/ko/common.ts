@@ -16,6 +16,7 @@ export const common = {
   copy: '{{label}} 복사',
   copied: '복사했어요',
   seeAll: '전체 보기',
+  more: '더 보기',
   goHome: '홈으로',
   openSettings: '설정 열기',
   loading: '불러오는 중',

@@ -1,0 +1,98 @@
+import { selectionAsync } from 'expo-haptics';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useHardwareKeys, type KeyHandlers } from '@/hooks/useHardwareKeys';
+import { colors, radius, sizes, space } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Key {
+  label: string;
+  /** Shown in place of the label. */
+  icon?: IconName;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+interface KeypadProps extends KeyHandlers {
+  /** Runs on a long press of the erase key. */
+  onClear?: () => void;
+  /** The key left of 0. */
+  extraKey?: Key;
+  /** Large round keys, for a password. */
+  round?: boolean;
+  disabled?: boolean;
+}
+
+export function Keypad({
+  onDigit,
+  onErase,
+  onClear,
+  extraKey,
+  round,
+  disabled,
+}: KeypadProps): ReactElement {
+  const { t } = useTranslation();
+  const keypad = useRef<View>(null);
+  useHardwareKeys(keypad, disabled ? null : { onDigit, onErase });
+
+  const digit = (label: string): Key => ({ label, onPress: () => onDigit(label) });
+  const erase: Key = {
+    label: t('common.amount.erase'),
+    icon: 'backspace-outline',
+    onPress: onErase,
+    onLongPress: onClear,
+  };
+  const rows = [
+    ...['123', '456', '789'].map((row) => [...row].map(digit)),
+    [extraKey, digit('0'), erase],
+  ];
+  const shape = round ? styles.round : styles.wide;
+
+  return (
+    <View ref={keypad} style={[styles.keypad, disabled && styles.off]}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, round && styles.roundRow]}>
+          {row.map((key, index) =>
+            key ? (
+              <Touchable
+                key={index}
+                aria-label={key.label}
+                disabled={disabled}
+                onLongPress={key.onLongPress}
+                onPress={() => {
+                  void selectionAsync();
+                  key.onPress();
+                }}
+                style={[styles.key, shape, round && !key.icon && styles.well]}
+              >
+                {key.icon ? (
+                  <Icon name={key.icon} size={26} color="secondary" />
+                ) : (
+                  <Text variant="heading" maxFontSizeMultiplier={1.5}>
+                    {key.label}
+                  </Text>
+                )}
+              </Touchable>
+            ) : (
+              <View key={index} style={shape} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: space.xs },
+  off: { opacity: 0.4 },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  roundRow: { gap: space.xl, marginBottom: space.xs },
+  key: { alignItems: 'center', justifyContent: 'center' },
+  wide: { flex: 1, minHeight: 52, borderRadius: radius.row },
+  round: { width: sizes.key, height: sizes.key, borderRadius: radius.round },
+  well: { backgroundColor: colors.well },
+});
