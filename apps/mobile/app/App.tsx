@@ -1,33 +1,59 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { watchConnection } from '@/api/connection';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
-import { restoreLanguage } from '@/stores/language';
-import { restoreSession } from '@/stores/session';
+import { ToastHost } from '@/components';
+import { colors, column } from '@/theme';
+import { CrashBoundary } from './CrashBoundary';
 import { linking } from './linking';
 import { navigationRef } from './navigation';
 import { RootNavigator } from './RootNavigator';
+import { useLaunch } from './useLaunch';
 
-export function App(): ReactNode {
-  const [isReady, setReady] = useState(false);
-  useEffect(() => {
-    watchConnection();
-    void Promise.all([restoreLanguage(), restoreSession()]).then(() => setReady(true));
-  }, []);
-  if (!isReady) return null;
+void preventAutoHideAsync();
 
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+function LaunchedApp(): ReactNode {
+  const { t } = useTranslation();
+  if (!useLaunch()) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
-          <NavigationContainer ref={navigationRef} linking={linking}>
-            <RootNavigator />
-          </NavigationContainer>
+          <StatusBar style="dark" />
+          <View role="main" style={column}>
+            <CrashBoundary>
+              <LaunchedApp />
+            </CrashBoundary>
+            <ToastHost />
+          </View>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

@@ -7,12 +7,18 @@ import { PayQrScreen } from '@/screens/pay/PayQrScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { moneyLayout } from './moneyLayout';
 import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator initialRouteName="Home" backBehavior="initialRoute" screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      initialRouteName="Home"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="PayQr" component={PayQrScreen} layout={moneyLayout} />
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,8 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHardwareKeys, type KeyHandlers } from '@/hooks/useHardwareKeys';
+import { haptics } from '@/services/haptics';
 import { colors, radius, sizes, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -63,7 +63,7 @@ export function Keypad({
                 disabled={disabled}
                 onLongPress={key.onLongPress}
                 onPress={() => {
-                  void selectionAsync();
+                  haptics.tap();
                   key.onPress();
                 }}
                 style={[styles.key, shape, round && !key.icon && styles.well]}

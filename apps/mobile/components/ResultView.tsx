@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
-import { shareText } from '@/services/sharing';
+import { sharing } from '@/services/sharing';
 import { colors, radius, space, tones, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Card, Divider } from './Card';
@@ -12,6 +12,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { Text } from './Text';
+import { showToast } from './toast';
 
 const MARKS: Record<Tone, IconName> = {
   success: 'checkmark',
@@ -61,11 +62,12 @@ export function ResultView({
   const summary = [title, subject, figure, body].filter(Boolean).join('\n');
   useAnnouncement(summary);
 
-  const shareResult = (): void => {
+  const shareResult = async (): Promise<void> => {
     const lines = [...details, { label: t('common.reference'), value: reference }]
       .filter(({ value }) => typeof value === 'string')
       .map(({ label, value }) => `${label}: ${value}`);
-    void shareText([summary, ...lines].join('\n'));
+    const outcome = await sharing.text([summary, ...lines].join('\n'));
+    if (outcome === 'copied') showToast(t('common.copied'));
   };
 
   return (

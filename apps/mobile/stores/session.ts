@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Tokens } from '@voucher/core/api';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -8,7 +7,6 @@ import { randomSecret } from '@/utils/randomSecret';
 
 const SESSION_KEY = 'session';
 const DEVICE_SECRET_KEY = 'deviceSecret';
-const INSTALLED_KEY = 'installed';
 
 export interface Session extends Tokens {
   /** Names one sign-in. It outlasts token rotation, and ties the cached data to its user. */
@@ -33,13 +31,6 @@ export const useSession = create<SessionState>(() => ({
   endReason: null,
 }));
 
-/** iOS keeps secure entries after an uninstall, and a new install must not inherit a sign-in. */
-async function forgetEarlierInstall(): Promise<void> {
-  if (await AsyncStorage.getItem(INSTALLED_KEY)) return;
-  await Promise.all([secureStorage.remove(SESSION_KEY), secureStorage.remove(DEVICE_SECRET_KEY)]);
-  await AsyncStorage.setItem(INSTALLED_KEY, 'true');
-}
-
 async function loadDeviceSecret(): Promise<string> {
   const saved = await secureStorage.get(DEVICE_SECRET_KEY);
   if (saved) return saved;
@@ -49,7 +40,6 @@ async function loadDeviceSecret(): Promise<string> {
 }
 
 export async function restoreSession(): Promise<void> {
-  await forgetEarlierInstall();
   const [deviceSecret, saved] = await Promise.all([
     loadDeviceSecret(),
     secureStorage.get(SESSION_KEY),
