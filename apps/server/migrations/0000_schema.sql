@@ -83,6 +83,12 @@ CREATE TABLE "employees" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "licences" (
+	"merchant_id" uuid PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "merchants" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -102,6 +108,8 @@ CREATE TABLE "merchants" (
 	"mall_url" text,
 	"status" text NOT NULL,
 	"reject_reason" text,
+	"suspend_reason" text,
+	"payout_account_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "merchants_merchantCode_unique" UNIQUE("merchant_code")
 );
@@ -170,6 +178,19 @@ CREATE TABLE "settings" (
 	"fee_rate_bps" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "settings_one_row" CHECK ("settings"."only"),
 	CONSTRAINT "settings_rates" CHECK ("settings"."discount_rate_bps" between 0 and 9999 and "settings"."fee_rate_bps" between 0 and 9999)
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"merchant_id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"payment_count" integer NOT NULL,
+	"gross_sales" bigint NOT NULL,
+	"fees" bigint NOT NULL,
+	"net_paid" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "settlements_add_up" CHECK ("settlements"."fees" >= 0 and "settlements"."net_paid" > 0 and "settlements"."fees" + "settlements"."net_paid" = "settlements"."gross_sales")
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -256,8 +277,11 @@ ALTER TABLE "lots" ADD CONSTRAINT "lots_user_id_users_id_fk" FOREIGN KEY ("user_
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "licences" ADD CONSTRAINT "licences_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merchants" ADD CONSTRAINT "merchants_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merchants" ADD CONSTRAINT "merchants_payout_account_id_bank_accounts_id_fk" FOREIGN KEY ("payout_account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +303,10 @@ CREATE UNIQUE INDEX "employees_merchant_id_phone_index" ON "employees" USING btr
 CREATE INDEX "employees_user_id_index" ON "employees" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "employees_phone_index" ON "employees" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "merchants_owner_id_index" ON "merchants" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "merchants_created_at_id_index" ON "merchants" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "merchants_status_created_at_id_index" ON "merchants" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "merchants_biz_reg_no_search_index" ON "merchants" USING btree ("biz_reg_no");--> statement-breakpoint
+CREATE INDEX "merchants_name_prefix_index" ON "merchants" USING btree ("name" text_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "merchants_biz_reg_no_index" ON "merchants" USING btree ("biz_reg_no") WHERE "merchants"."status" <> 'Rejected';--> statement-breakpoint
 CREATE INDEX "merchants_province_district_name_id_index" ON "merchants" USING btree ("province","district","name","id") WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
 CREATE INDEX "merchants_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
@@ -290,6 +318,8 @@ CREATE INDEX "payments_merchant_id_approved_at_id_index" ON "payments" USING btr
 CREATE INDEX "payments_settlement_id_merchant_id_index" ON "payments" USING btree ("settlement_id","merchant_id");--> statement-breakpoint
 CREATE INDEX "payments_created_at_index" ON "payments" USING btree ("created_at") WHERE "payments"."status" = 'Held';--> statement-breakpoint
 CREATE INDEX "attempts_window_ends_at_index" ON "attempts" USING btree ("window_ends_at");--> statement-breakpoint
+CREATE INDEX "settlements_merchant_id_created_at_id_index" ON "settlements" USING btree ("merchant_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "settlements_created_at_id_index" ON "settlements" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_user_id_secret_hash_index" ON "devices" USING btree ("user_id","secret_hash");--> statement-breakpoint
 CREATE INDEX "sessions_device_id_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint

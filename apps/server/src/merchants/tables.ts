@@ -2,6 +2,7 @@ import type { Benefit, MerchantCategory } from '@voucher/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   doublePrecision,
   index,
   integer,
@@ -10,6 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { bankAccounts } from '../bank-accounts/tables';
 import { instant } from '../platform/columns';
 import { users } from '../sign-in/tables';
 
@@ -36,10 +38,16 @@ export const merchants = pgTable(
     mallUrl: text(),
     status: text().$type<'Pending' | 'Approved' | 'Rejected' | 'Suspended'>().notNull(),
     rejectReason: text(),
+    suspendReason: text(),
+    payoutAccountId: uuid().references(() => bankAccounts.id),
     createdAt: instant().notNull(),
   },
   (t) => [
     index().on(t.ownerId),
+    index().on(t.createdAt, t.id),
+    index().on(t.status, t.createdAt, t.id),
+    index('merchants_biz_reg_no_search_index').on(t.bizRegNo),
+    index('merchants_name_prefix_index').on(t.name.op('text_pattern_ops')),
     uniqueIndex()
       .on(t.bizRegNo)
       .where(sql`${t.status} <> 'Rejected'`),
@@ -52,6 +60,17 @@ export const merchants = pgTable(
       .where(sql`${t.status} = 'Approved'`),
   ],
 );
+
+const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** In the database, so that any server can read them. */
+export const licences = pgTable('licences', {
+  merchantId: uuid()
+    .primaryKey()
+    .references(() => merchants.id),
+  mediaType: text().notNull(),
+  content: bytes().notNull(),
+});
 
 /** The owner has a row too. */
 export const employees = pgTable(
