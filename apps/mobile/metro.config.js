@@ -1,6 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+// Crash reports are errors only, so Sentry's session replay stays out of the bundles.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // The web build ships its QR decoder, which expo-camera would otherwise load from a CDN.
 config.resolver.assetExts.push('wasm');
 

@@ -1,7 +1,7 @@
-import { getRandomBytes } from 'expo-crypto';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
+import { randomSecret } from '@/utils/randomSecret';
 import { keychainOptions } from './keychain';
 
 export type BiometricKind = 'fingerprint' | 'face';
@@ -34,9 +34,7 @@ export const biometrics: Biometrics = {
   },
 
   async enrol(prompt) {
-    const secret = Array.from(getRandomBytes(32), (byte) =>
-      byte.toString(16).padStart(2, '0'),
-    ).join('');
+    const secret = randomSecret();
     try {
       await biometrics.forget();
       await SecureStore.setItemAsync(KEY, secret, await guarded(prompt));

@@ -18,8 +18,8 @@ export const contacts: Contacts = {
     const contact = await presentContactPickerAsync();
     if (!contact) return null;
     return {
-      // Missing for a contact saved as a number alone.
-      name: contact.name ?? '',
+      // iOS leaves `name` out of a picked contact. Korean names put the family name first.
+      name: contact.name || [contact.lastName, contact.firstName].filter(Boolean).join(''),
       phones: (contact.phoneNumbers ?? []).flatMap(({ number }) => (number ? [number] : [])),
     };
   },

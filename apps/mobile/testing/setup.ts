@@ -19,13 +19,8 @@ jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker
 jest.mock('@/services/MapView', () => require('./MapView'));
 
 jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID } = require('node:crypto');
-  const getRandomBytes = (count: number) => Uint8Array.from(randomBytes(count));
-  return {
-    randomUUID,
-    getRandomBytes,
-    getRandomBytesAsync: async (count: number) => getRandomBytes(count),
-  };
+  const { randomFillSync, randomUUID } = require('node:crypto');
+  return { randomUUID, getRandomValues: randomFillSync };
 });
 
 type Options = { keychainService: string; requireAuthentication: boolean };
