@@ -1,0 +1,47 @@
+import { File } from 'expo-file-system';
+import { launchCameraAsync } from 'expo-image-picker';
+import { getCurrentPositionAsync } from 'expo-location';
+import { phone } from '@/testing/phone';
+import { attachments } from './attachments';
+import { contacts } from './contacts';
+import { location } from './location';
+
+test('a contact picked on iOS, which has no full name, reads family name first', async () => {
+  expect(await contacts.pick()).toBeNull();
+  phone.contact = {
+    firstName: '길동',
+    lastName: '홍',
+    phoneNumbers: [{ number: '010-2345-6789' }, {}],
+  };
+  expect(await contacts.pick()).toEqual({ name: '홍길동', phones: ['010-2345-6789'] });
+});
+
+test('a photo without a name becomes a form part, with its size on disk', async () => {
+  const photo = {
+    uri: 'file:///cache/1.jpg',
+    fileName: null,
+    mimeType: 'image/jpeg',
+    fileSize: 9e6,
+  };
+  jest.mocked(File).mockImplementation(() => ({ size: 400_000 }));
+  jest.mocked(launchCameraAsync).mockResolvedValueOnce({ assets: [photo] });
+  expect(await attachments.pick('camera')).toMatchObject({
+    sizeBytes: 400_000,
+    part: { uri: photo.uri, name: 'photo.jpg', type: 'image/jpeg' },
+  });
+  jest.mocked(launchCameraAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await attachments.pick('camera')).toBeNull();
+});
+
+test('there is no position when location is switched off, or no fix ever comes', async () => {
+  expect(await location.current()).toBeNull();
+  phone.position = { latitude: 37.57, longitude: 127 };
+  expect(await location.current()).toEqual({ lat: 37.57, lng: 127 });
+
+  jest.useFakeTimers();
+  jest.mocked(getCurrentPositionAsync).mockReturnValueOnce(new Promise(() => {}));
+  const position = location.current();
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await position).toBeNull();
+  jest.useRealTimers();
+});
