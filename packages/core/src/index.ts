@@ -14,6 +14,7 @@ export * from './merchants';
 export * from './money';
 export * from './names';
 export * from './nearby';
+export * from './operators';
 export * from './phones';
 export * from './promotions';
 export * from './refund-policy';
