@@ -1,4 +1,6 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { RefusalCode } from '@voucher/core';
+import type { Me } from '@voucher/core/api';
 import { isRefusal, type RefusalError } from './errors';
 import { meQuery, setMe } from './me';
 import { queryClient } from './queryClient';
@@ -20,4 +22,21 @@ export function isAuthRefusal(
 export function noteAuthRefusal({ details }: RefusalError): void {
   const me = queryClient.getQueryData(meQuery.queryKey);
   if (me) setMe({ ...me, ...details });
+}
+
+/** For a call that answers with the changed user, or with null if the user backed out. */
+export function useChangeMe<Input>(
+  send: (input: Input) => Promise<Me | null>,
+): UseMutationResult<Me | null, Error, Input> {
+  return useMutation({
+    mutationFn: send,
+    // The input can hold a password, which must not outlive its screen.
+    gcTime: 0,
+    onSuccess: (me) => me && setMe(me),
+    onError: (error) => {
+      if (isAuthRefusal(error)) noteAuthRefusal(error);
+      // After a lost reply the change may have been made.
+      else void queryClient.invalidateQueries(meQuery);
+    },
+  });
 }

@@ -1,5 +1,7 @@
 import type { MoneyCall, RouteInput, RouteName, RouteReply } from '@voucher/core/api';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components';
 import type { Summary } from '@/stores/authPrompt';
 import { startMoneyAction, useMoneyActionStore } from '@/stores/moneyAction';
 import type { MoneyRequest, ResultScreen } from '@/stores/savedMoneyAction';
@@ -21,8 +23,10 @@ type MoneyInput<Name extends MoneyRoute> = {
 };
 
 export interface MoneyActionStatus {
-  /** Why nothing can start now. */
-  blocker: 'untrustedDevice' | 'offline' | 'unfinished' | null;
+  /** The key of the text that says why nothing can be sent now. */
+  obstacle: 'authMethods.untrusted.title' | 'common.offline.moneyDisabled' | null;
+  /** An earlier action's outcome is still open, and its sheet was closed. */
+  isUnfinished: boolean;
   busy: boolean;
 }
 
@@ -44,6 +48,7 @@ export function useMoneyAction<Name extends MoneyRoute>(
   resultScreen: ResultScreen,
   onRecord?: (record: RouteReply<Name>) => void,
 ): MoneyAction<Name> {
+  const { t } = useTranslation();
   const [record, setRecord] = useState<RouteReply<Name>>();
   const lastRequest = useRef<MoneyRequest>(null);
   const receive = useRef<typeof onRecord>(undefined);
@@ -60,7 +65,8 @@ export function useMoneyAction<Name extends MoneyRoute>(
   const status = useMoneyActionStatus();
 
   function run(request: MoneyRequest | null): void {
-    if (!request || status.blocker === 'untrustedDevice') return;
+    if (!request) return;
+    if (status.obstacle) return showToast(t(status.obstacle), 'danger');
     lastRequest.current = request;
     startMoneyAction(request, (arrived) => {
       const deliver = receive.current;
@@ -79,13 +85,14 @@ export function useMoneyAction<Name extends MoneyRoute>(
   };
 }
 
-function useMoneyActionStatus(): MoneyActionStatus {
+export function useMoneyActionStatus(): MoneyActionStatus {
   const isOnline = useOnline();
   const isTrusted = useDeviceTrust();
-  const isPutOff = useMoneyActionStore((state) => state.isPutOff);
-  const busy = useMoneyActionStore(({ userId, run }) => !userId || (run !== null && !isPutOff));
+  const isUnfinished = useMoneyActionStore((state) => state.isPutOff);
+  const busy = useMoneyActionStore(
+    ({ userId, run, isPutOff }) => !userId || (run !== null && !isPutOff),
+  );
 
-  if (isTrusted === false) return { blocker: 'untrustedDevice', busy };
-  if (!isOnline) return { blocker: 'offline', busy };
-  return { blocker: isPutOff ? 'unfinished' : null, busy };
+  if (isTrusted === false) return { obstacle: 'authMethods.untrusted.title', isUnfinished, busy };
+  return { obstacle: isOnline ? null : 'common.offline.moneyDisabled', isUnfinished, busy };
 }

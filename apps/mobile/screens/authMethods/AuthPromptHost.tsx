@@ -1,3 +1,0 @@
-export function AuthPromptHost(): null {
-  return null;
-}

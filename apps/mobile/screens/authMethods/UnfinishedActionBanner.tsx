@@ -1,3 +1,0 @@
-export function UnfinishedActionBanner(): null {
-  return null;
-}

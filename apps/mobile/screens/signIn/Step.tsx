@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile, Screen, Text, type IconName } from '@/components';
+import { space } from '@/theme';
+
+/** What the flow around a step decides. */
+export interface StepFrame {
+  header?: ReactNode;
+  headerRight?: ReactNode;
+  onBack?: () => void;
+}
+
+interface StepProps extends StepFrame {
+  icon?: IconName;
+  title: string;
+  body: string;
+  footer?: ReactNode;
+  /** Puts the children at the bottom, under the thumb: for a keypad. */
+  low?: boolean;
+  children: ReactNode;
+}
+
+/** One question to a screen. */
+export function Step({ icon, title, body, low, children, ...screen }: StepProps): ReactElement {
+  return (
+    <Screen {...screen}>
+      <View aria-live="polite" style={[styles.question, low && styles.centred]}>
+        {icon && <IconTile name={icon} size={56} />}
+        <Text variant="heading" heading={1} center={low}>
+          {title}
+        </Text>
+        <Text color="secondary" center={low}>
+          {body}
+        </Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: space.sm, paddingBottom: space.sm },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+});
