@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useMe } from '@/api/me';
-import { AuthPromptHost } from '@/screens/authMethods/AuthPromptHost';
+import { AuthPromptHost } from '@/screens/confirmation/AuthPromptHost';
 import { PushListener } from '@/screens/notifications/PushListener';
 import { SignInFlow } from '@/screens/signIn/SignInFlow';
 import { useSession } from '@/stores/session';
@@ -23,7 +23,13 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             {stackScreens.map(([name, { component, money, options }]) => (
-              <Stack.Screen key={name} name={name} component={component} options={options} layout={money && moneyLayout} />
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={options}
+                layout={money && moneyLayout}
+              />
             ))}
           </>
         ) : (

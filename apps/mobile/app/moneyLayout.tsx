@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MoneyGate } from '@/screens/authMethods/MoneyGate';
+import { MoneyGate } from '@/screens/confirmation/MoneyGate';
 
 export function moneyLayout({ children }: { children: ReactElement }): ReactElement {
   return <MoneyGate>{children}</MoneyGate>;

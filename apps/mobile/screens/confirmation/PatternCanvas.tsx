@@ -73,7 +73,12 @@ export function PatternCanvas({
 
   return (
     <GestureDetector gesture={stroke}>
-      <View collapsable={false} style={styles.canvas} {...(!byTapping && picture)}>
+      <View
+        collapsable={false}
+        testID="pattern-canvas"
+        style={styles.canvas}
+        {...(!byTapping && picture)}
+      >
         {path.slice(1).map((to, index) => (
           <View key={index} style={[styles.line, lineBetween(path[index]!, to)]} />
         ))}
