@@ -1,5 +1,6 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Me } from '@voucher/core/api';
+import { biometrics } from '@/services/biometrics';
 import { endSession, useSession } from '@/stores/session';
 import { call } from './client';
 import { keptOffline, queryClient } from './queryClient';
@@ -25,5 +26,5 @@ export function setMe(me: Me): void {
 export async function signOut(): Promise<void> {
   // Without a network the device still forgets its tokens, and nobody else holds them.
   await call('POST /auth/sign-out').catch(() => {});
-  await endSession('signedOut');
+  await Promise.all([endSession('signedOut'), biometrics.forget()]);
 }

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '@voucher/core';
 import { isUnknownOutcome } from './errors';
 
 const CACHE_KEY = 'queryCache';
 /** Raise this when a kept reply changes shape: an older copy is then dropped, not misread. */
 const CACHE_VERSION = 1;
+/** The copy is one AsyncStorage entry, and Android cannot read one that is over 2 MB. */
+const KEPT_PAGES = 3;
+const KEPT_UNREAD_MS = 14 * DAY_MS;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -22,6 +26,20 @@ export const queryClient = new QueryClient({
 
 /** Spread into a query's options to keep its reply on the device, for reading offline. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity } as const;
+
+function isWorthKeeping(query: Query): boolean {
+  const { meta, state } = query;
+  const isInUse =
+    query.getObserversCount() > 0 || Date.now() - state.dataUpdatedAt < KEPT_UNREAD_MS;
+  return meta?.keptOffline === true && state.data !== undefined && isInUse;
+}
+
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = Object(data) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) }
+    : data;
+}
 
 /** A refresh that failed leaves the last good reply, and that is what gets saved. */
 function serialize(client: PersistedClient): string {
@@ -62,8 +80,8 @@ export async function openCache(sessionId: string): Promise<void> {
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.keptOffline === true && state.data !== undefined,
+      shouldDehydrateQuery: isWorthKeeping,
+      serializeData: firstPages,
     },
   });
   stopSaving = () => {

@@ -8,6 +8,7 @@ import { useSession } from '@/stores/session';
 import { moneyLayout } from './moneyLayout';
 import { stackScreens, type StackParams } from './routes';
 import { Tabs } from './Tabs';
+import { useExpiryNotice, useLanguageSync } from './useSessionEffects';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -15,6 +16,8 @@ export function RootNavigator(): ReactElement {
   const { data: me } = useMe();
   const mayEnter = useSession(({ session, isOnboarding }) => session !== null && !isOnboarding);
   const isReady = mayEnter && me?.step === 'ready';
+  useLanguageSync();
+  useExpiryNotice();
 
   return (
     <>

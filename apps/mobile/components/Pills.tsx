@@ -14,6 +14,8 @@ interface PillsProps<Value> {
   scroll?: boolean;
   /** The pills switch between pages, and are not a filter or a field. */
   tabs?: boolean;
+  /** For a second, lesser set under a first. */
+  soft?: boolean;
 }
 
 export function Pills<Value>({
@@ -23,7 +25,9 @@ export function Pills<Value>({
   onChange,
   scroll,
   tabs,
+  soft,
 }: PillsProps<Value>): ReactElement {
+  const chosenInk = soft ? 'deep' : 'onBrand';
   const group = (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -41,8 +45,14 @@ export function Pills<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.pill, isChosen && styles.chosen]}>
-              <Text variant="label" color={isChosen ? 'onBrand' : 'secondary'} center>
+            <View
+              style={[
+                styles.pill,
+                soft && styles.soft,
+                isChosen && (soft ? styles.softChosen : styles.chosen),
+              ]}
+            >
+              <Text variant="label" color={isChosen ? chosenInk : 'secondary'} center>
                 {option.label}
               </Text>
             </View>
@@ -80,5 +90,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
+  soft: { backgroundColor: 'transparent', borderColor: 'transparent' },
+  softChosen: { backgroundColor: colors.tint, borderColor: colors.deep },
   chosen: { backgroundColor: colors.deep, borderColor: colors.deep },
 });

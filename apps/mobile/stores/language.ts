@@ -1,41 +1,28 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LANGUAGES, type Language } from '@voucher/core';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
+import { Platform } from 'react-native';
 import { i18n } from '@/locales';
+import { usePreferences } from './preferences';
 
-const CHOICE_KEY = 'language';
-
-export type LanguageChoice = Language | 'device';
-
-export const useLanguageChoice = create<LanguageChoice>(() => 'device');
-
-function knownLanguage(code: string | null): Language | undefined {
-  return LANGUAGES.find((language) => language === code);
-}
-
+/** The first of the device's languages that the app speaks. */
 function deviceLanguage(): Language {
-  return (
-    getLocales()
-      .map(({ languageCode }) => knownLanguage(languageCode))
-      .find(Boolean) ?? 'en'
+  const [known = 'en'] = getLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode),
   );
+  return known;
 }
 
 export async function applyLanguage(): Promise<void> {
-  const choice = useLanguageChoice.getState();
-  await i18n.changeLanguage(choice === 'device' ? deviceLanguage() : choice);
+  const choice = usePreferences.getState().language;
+  const language = choice === 'device' ? deviceLanguage() : choice;
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+  if (language !== i18n.language) await i18n.changeLanguage(language);
 }
 
-export async function restoreLanguage(): Promise<void> {
-  useLanguageChoice.setState(knownLanguage(await AsyncStorage.getItem(CHOICE_KEY)) ?? 'device');
+export async function chooseLanguage(language: Language | 'device'): Promise<void> {
+  usePreferences.setState({ language });
   await applyLanguage();
-}
-
-export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
-  useLanguageChoice.setState(choice);
-  await Promise.all([applyLanguage(), AsyncStorage.setItem(CHOICE_KEY, choice)]);
 }
 
 /** The language on screen. */

@@ -14,6 +14,7 @@ export const colors = {
   faint: '#626B82',
   onBrand: '#FFFFFF',
   glass: 'rgba(255, 255, 255, 0.18)',
+  shade: 'rgba(11, 14, 20, 0.2)',
   scrim: 'rgba(11, 14, 20, 0.5)',
   green: '#0E9F62',
   greenTint: '#E7F8EF',

@@ -8,6 +8,8 @@ type Instant = Date | string | number;
 const PATTERNS = {
   time: { ko: 'a h:mm', en: 'h:mm a' },
   day: { ko: 'M월 d일 (EEE)', en: 'EEE, MMM d' },
+  shortDay: { ko: 'M월 d일', en: 'MMM d' },
+  fullDay: { ko: 'yyyy년 M월 d일 (EEE)', en: 'EEE, MMM d, yyyy' },
   date: { ko: 'yyyy년 M월 d일', en: 'MMM d, yyyy' },
   dayTime: { ko: 'M월 d일 a h:mm', en: 'MMM d, h:mm a' },
   dateTime: { ko: 'yyyy년 M월 d일 a h:mm', en: 'MMM d, yyyy, h:mm a' },
@@ -30,6 +32,8 @@ function formatsFor(language: Language): Formats {
   return {
     time: dates('time'),
     day: dates('day'),
+    shortDay: dates('shortDay'),
+    fullDay: dates('fullDay'),
     date: dates('date'),
     dayTime: dates('dayTime'),
     dateTime: dates('dateTime'),

@@ -1,9 +1,10 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 
 const SECRET_BYTES = 32;
 
 /** 64 hex digits. */
 export function randomSecret(): string {
-  const bytes = getRandomValues(new Uint8Array(SECRET_BYTES));
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return Array.from(getRandomBytes(SECRET_BYTES), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
 }

@@ -1,7 +1,8 @@
 import type { ScreenTable } from '@/app/screenTable';
+import { PermissionsScreen } from './PermissionsScreen';
 
-export type SettingsParams = {
-  Permissions: undefined;
+export type SettingsParams = { Permissions: undefined };
+
+export const settingsScreens: ScreenTable<SettingsParams> = {
+  Permissions: { component: PermissionsScreen, path: 'permissions' },
 };
-
-export const settingsScreens: Partial<ScreenTable<SettingsParams>> = {};
