@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { Avatar, Banner, OfflineBanner, QueryView, Screen, Skeleton, Text } from '@/components';
-import { UnfinishedActionBanner } from '@/screens/authMethods/UnfinishedActionBanner';
+import { UnfinishedActionBanner } from '@/screens/confirmation/UnfinishedActionBanner';
 import { ReceivedGiftCards } from '@/screens/gifts/ReceivedGiftCards';
 import { RecentRecipients } from '@/screens/gifts/RecentRecipients';
 import { ModeSwitch } from '@/screens/merchant/ModeSwitch';
