@@ -2,6 +2,7 @@ export * from './address';
 export * from './bank-accounts';
 export * from './banks';
 export * from './cards';
+export * from './category-names';
 export * from './confirmation';
 export * from './fraud';
 export * from './gifts';
