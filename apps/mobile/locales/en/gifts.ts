@@ -18,12 +18,6 @@ export const gifts: Translation<typeof korean> = {
     longName: 'A name can have up to {{max}} characters.',
     phone: "Recipient's mobile number",
     phoneHint: "They don't need to have the app yet.",
-    phoneProblems: {
-      notANumber: 'Enter the mobile number in digits.',
-      foreign: 'Gifts can go only to Korean mobile numbers.',
-      notMobile: 'Enter a mobile number, such as one that starts with 010.',
-      wrongLength: 'The number has too few or too many digits.',
-    },
     change: 'Change the recipient',
   },
   contacts: {

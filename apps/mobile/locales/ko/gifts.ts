@@ -18,12 +18,6 @@ export const gifts = {
     longName: '이름은 {{max}}자까지 적을 수 있어요.',
     phone: '받는 분 휴대폰 번호',
     phoneHint: '앱이 없는 분께도 보낼 수 있어요.',
-    phoneProblems: {
-      notANumber: '휴대폰 번호를 숫자로 적어 주세요.',
-      foreign: '한국 휴대폰 번호로만 보낼 수 있어요.',
-      notMobile: '010처럼 01로 시작하는 휴대폰 번호를 적어 주세요.',
-      wrongLength: '번호의 자릿수가 맞지 않아요. 다시 확인해 주세요.',
-    },
     change: '받는 분 바꾸기',
   },
   contacts: {

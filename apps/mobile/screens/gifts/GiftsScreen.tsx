@@ -32,7 +32,7 @@ export function GiftsScreen({ route, navigation }: ScreenProps<'Gifts'>): ReactE
       <PagedList
         query={gifts}
         header={
-          <Pills
+          <Pills<Gift['direction']>
             tabs
             label={t('gifts.box')}
             options={DIRECTIONS.map((value) => ({ value, label: t(`gifts.list.${value}`) }))}

@@ -29,7 +29,7 @@ export function readRecipient(
   if (problem !== undefined)
     return {
       recipient: null,
-      errors: { name, phone: t(`gifts.recipient.phoneProblems.${problem}`) },
+      errors: { name, phone: t(`signIn.phone.problems.${problem}`) },
     };
 
   const refusal = checkGiftRecipient(ownPhone, phone);

@@ -2,11 +2,14 @@ import { z } from 'zod';
 import { FRAUD_RULES } from '../fraud';
 import { id, idParams, instant, pageOf, pageQuery, text } from './fields';
 import type { Refusals, Routes } from './route';
+import { walletRoutes } from './wallet';
 
 export const fraudRefusals = {
   HOLD_ALREADY_REVIEWED: [409, 'Another operator has already decided this hold.'],
   HOLD_NOT_KEPT: [409, 'This hold is not being kept.'],
 } as const satisfies Refusals;
+
+const activity = walletRoutes['GET /history'].reply;
 
 const state = z
   .enum(['waiting', 'kept', 'closed'])
@@ -21,7 +24,9 @@ const hold = z.object({
   action: z.object({
     amount: z.int(),
     counterparty: z.string().describe("The shop's name, the account's mask or the recipient"),
-    status: z.string().describe("The record's status now. An overdue payment is Declined."),
+    status: activity.shape.items.element.shape.status.describe(
+      "The record's status now. A payment that waited 30 minutes is Declined.",
+    ),
   }),
   review: z
     .object({
@@ -52,6 +57,13 @@ export const fraudRoutes = {
     access: 'operator',
     params: idParams,
     reply: hold,
+  },
+  'GET /operator/holds/:id/activity': {
+    summary: "The held user's history, newest first",
+    access: 'operator',
+    params: idParams,
+    query: pageQuery,
+    reply: activity,
   },
   'POST /operator/holds/:id/release': {
     summary: 'Lets the held action go ahead, if its shop, account or recipient still allows it',
