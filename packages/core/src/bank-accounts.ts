@@ -1,5 +1,5 @@
 import type { Refusal } from './refusal';
-import { typedDigits } from './text';
+import { characterCount, typedDigits } from './text';
 
 export const MAX_BANK_ACCOUNTS = 10;
 export const MIN_ACCOUNT_DIGITS = 7;
@@ -16,6 +16,10 @@ export function readAccountNumber(typed: string): string | null {
 
 export function maskAccountNumber(digits: string): string {
   return `****${digits.slice(-4)}`;
+}
+
+export function isValidNickname(typed: string): boolean {
+  return characterCount(typed.trim()) <= MAX_NICKNAME_LENGTH;
 }
 
 export function checkAccountLimit(accountCount: number): Refusal | null {

@@ -3,10 +3,10 @@ import {
   MAX_ACCOUNT_DIGITS,
   MAX_NICKNAME_LENGTH,
   MIN_ACCOUNT_DIGITS,
+  isValidNickname,
   readAccountNumber,
 } from '../bank-accounts';
 import { isBankCode } from '../banks';
-import { characterCount } from '../text';
 import { id, idParams, instant, pageOf, text } from './fields';
 import type { Refusals, Routes } from './route';
 
@@ -36,10 +36,7 @@ const accountNumber = z
   });
 
 const nickname = text(MAX_NICKNAME_LENGTH * 20)
-  .refine(
-    (typed) => characterCount(typed) <= MAX_NICKNAME_LENGTH,
-    `Expected at most ${MAX_NICKNAME_LENGTH} characters`,
-  )
+  .refine(isValidNickname, `Expected at most ${MAX_NICKNAME_LENGTH} characters`)
   .transform((typed) => typed.replace(/\s+/g, ' ') || null)
   .nullable()
   .describe('Empty or null for none');
