@@ -12,8 +12,8 @@ export const meQuery = queryOptions({
 });
 
 export function useMe(): UseQueryResult<Me> {
-  const isSignedIn = useSession((state) => state.session !== null);
-  return useQuery({ ...meQuery, enabled: isSignedIn });
+  const sessionId = useSession((state) => state.session?.id);
+  return useQuery({ ...meQuery, enabled: sessionId !== undefined });
 }
 
 /** For the routes that answer with the user. */

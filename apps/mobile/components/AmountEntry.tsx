@@ -67,7 +67,7 @@ export function AmountEntry({
         {STEPS_WON.map((step) => (
           <Touchable
             key={step}
-            aria-label={t('common.amount.add', { amount: step })}
+            accessibilityHint={t('common.amount.add', { amount: step })}
             onPress={() => change(value + step)}
             style={styles.chip}
           >

@@ -60,7 +60,7 @@ export function Reference({ value, label }: { value: string; label?: string }): 
 
   return (
     <Touchable
-      aria-label={t('common.copy', { label: name })}
+      accessibilityHint={t('common.copy', { label: name })}
       onPress={copy}
       style={styles.reference}
     >

@@ -48,11 +48,13 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
             onStartShouldSetResponder={() => true}
             onResponderRelease={dismiss}
           />
-          <View style={styles.room}>
+          <View tabIndex={-1} style={styles.room}>
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
+              // Unclipped, or a browser scrolls the sheet's room when focus enters it mid-slide.
+              detached
               animationConfigs={SLIDE}
               backgroundComponent={null}
               handleComponent={Handle}
@@ -99,7 +101,8 @@ export function Sheet(props: SheetProps): ReactNode {
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
-  room: { ...column, pointerEvents: 'box-none' },
+  // On the web it takes the first focus, so that no button is pressed by a stray Enter.
+  room: { ...column, pointerEvents: 'box-none', outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
