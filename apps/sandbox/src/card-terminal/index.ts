@@ -1,0 +1,3 @@
+import type { StartExtension } from '../extension';
+
+export const startCardTerminal: StartExtension = async () => ({});
