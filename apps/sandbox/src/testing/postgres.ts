@@ -76,8 +76,8 @@ export async function startPostgres({
   };
 }
 
-/** Makes an empty database on the server at `serverUrl`, and returns its address. */
-export async function createDatabase(serverUrl: string): Promise<string> {
+/** Makes an empty database, by default on the test run's own server, and returns its address. */
+export async function createDatabase(serverUrl = process.env.TEST_POSTGRES_URL!): Promise<string> {
   const url = new URL(serverUrl);
   const name = `voucher_${randomUUID().replaceAll('-', '')}`;
   await run(postgresProgram('createdb'), [`--maintenance-db=${serverUrl}`, name]);

@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createLog } from '@voucher/server';
+import { createClient, type Client, type User } from '../client';
+import { startSandbox, type Sandbox, type SandboxOptions } from '../sandbox';
+import { insertShop, type Shop, type ShopPlan } from '../shops';
+
+const ERROR_LEVEL = 50;
+
+export type WorldOptions = Omit<SandboxOptions, 'dataDir' | 'log'>;
+
+/** A throw-away sandbox, and a client for it. */
+export interface World extends Client, Pick<Sandbox, 'url' | 'context' | 'advance' | 'close'> {
+  sandbox: Sandbox;
+  db: Sandbox['context']['db'];
+  /** Every line that the server has logged. Errors are printed too. */
+  logs: string[];
+  now(): Date;
+  /** Moves the clock forwards or back, and runs the jobs that are then due. */
+  setTime(time: Date | string): Promise<void>;
+  runJobs(): Promise<void>;
+  /** Without `owner`, a new user owns it. */
+  addShop(plan?: ShopPlan & { owner?: User }): Promise<Shop>;
+  /** What the audit finds wrong with the books. */
+  auditProblems(): Promise<string[]>;
+}
+
+export async function startWorld(options: WorldOptions): Promise<World> {
+  const logs: string[] = [];
+  function write(line: string): void {
+    logs.push(line);
+    if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
+  }
+  const dataDir = await mkdtemp(join(tmpdir(), 'voucher-data-'));
+  const sandbox = await startSandbox({ ...options, dataDir, log: createLog({ write }, 'debug') });
+  const { url, context, clock, advance } = sandbox;
+  const client = createClient({ url });
+
+  return {
+    ...client,
+    sandbox,
+    url,
+    context,
+    db: context.db,
+    logs,
+    advance,
+    now: clock.now,
+    setTime: (time) => advance(new Date(time).getTime() - clock.now().getTime()),
+    runJobs: () => advance(0),
+    addShop: async ({ owner, ...plan } = {}) =>
+      insertShop(context, owner ?? (await client.signUp({ name: '김사장' })), plan),
+    auditProblems: async () =>
+      (await client.control<{ problems: string[] }>('GET /audit')).problems,
+    async close() {
+      await sandbox.close();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}

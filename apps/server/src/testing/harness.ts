@@ -1,0 +1,33 @@
+import { createDatabase } from '@voucher/sandbox/testing/postgres';
+import { startWorld, type World, type WorldOptions } from '@voucher/sandbox/testing/world';
+import { afterAll, afterEach, expect } from 'vitest';
+
+export * from '@voucher/sandbox/client/index';
+export { newBizRegNo, type Shop } from '@voucher/sandbox/shops';
+export type { World };
+
+/** A Tuesday morning, far from the end of a day or a month. */
+export const START_TIME = new Date('2026-03-10T10:00:00+09:00');
+
+/**
+ * Gives a test file a server on a database of its own, with the clock stopped at `START_TIME`.
+ * Await it at the top of the file. The books are audited after every test.
+ */
+export async function useWorld({
+  embedded = process.env.TEST_DATABASE === 'embedded',
+  ...options
+}: WorldOptions & { embedded?: boolean } = {}): Promise<World> {
+  const world = await startWorld({
+    frozenAt: START_TIME,
+    gatewayTimeoutMs: 15_000,
+    ...(embedded ? { inMemory: true } : { databaseUrl: await createDatabase() }),
+    ...options,
+  });
+
+  afterEach(async () => {
+    await world.clearFaults();
+    expect(await world.auditProblems(), 'the audit').toEqual([]);
+  });
+  afterAll(world.close);
+  return world;
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import type { Language } from '@voucher/core';
+import type { Device, User } from '@voucher/sandbox/client/index';
+import { createDatabase } from '@voucher/sandbox/testing/postgres';
+import { startWorld, type World } from '@voucher/sandbox/testing/world';
+import { SITES } from '../../scripts/sites';
+
+export { expect };
+export { newPhone, type User } from '@voucher/sandbox/client/index';
+export { expectAccessible, screenshot } from './inspect';
+
+const LOCALES = { ko: 'ko-KR', en: 'en-US' };
+const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1'];
+
+interface Fixtures {
+  language: Language;
+  demoData: boolean;
+  /** A sandbox of this test's own. Its books are audited when the test ends. */
+  world: World;
+  /** A new user, signed in on `page`, which has not been opened yet. */
+  user: User;
+  /** Another phone, or an operator's browser. */
+  newPage: (signedIn?: Device) => Promise<Page>;
+  /** Fails the test if the context's pages throw, or contact an outside host. */
+  guard: (context: BrowserContext) => void;
+}
+
+/** Makes the browser the device that `device` signed in on. Call it before the app is opened. */
+export async function signIn(page: Page, { tokens, deviceSecret }: Device) {
+  const entries = {
+    installed: 'true',
+    'secure.deviceSecret': deviceSecret,
+    'secure.session': JSON.stringify({ ...tokens, id: randomUUID() }),
+  };
+  // Once only, so that a sign-out or a token refresh outlasts a reload.
+  await page.context().addInitScript(
+    ([marker, saved]) => {
+      if (!location.protocol.startsWith('http') || localStorage.getItem(marker)) return;
+      for (const [key, value] of Object.entries(saved)) localStorage.setItem(key, value);
+      localStorage.setItem(marker, 'true');
+    },
+    [`seeded.${randomUUID()}`, entries] as const,
+  );
+}
+
+export const test = base.extend<Fixtures>({
+  language: ['ko', { option: true }],
+  demoData: [false, { option: true }],
+  locale: ({ language }, use) => use(LOCALES[language]),
+  baseURL: ({ world }, use) => use(world.url),
+
+  async world({ demoData }, use) {
+    const databaseUrl = await createDatabase();
+    const world = await startWorld({ databaseUrl, demoData, sites: SITES, backgroundJobs: true });
+    await use(world);
+    const problems = await world.auditProblems().finally(world.close);
+    expect(problems, 'the audit').toEqual([]);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async guard({}, use) {
+    const faults: string[] = [];
+    await use((context) => {
+      context.on('weberror', (event) => faults.push(`A page threw ${event.error().stack}`));
+      context.on('request', (request) => {
+        if (!LOCAL_HOSTS.includes(new URL(request.url()).hostname))
+          faults.push(`A page contacted ${request.url()}`);
+      });
+    });
+    expect(faults).toEqual([]);
+  },
+
+  async context({ context, guard }, use) {
+    guard(context);
+    await use(context);
+  },
+
+  async user({ world, page }, use) {
+    const user = await world.signUp();
+    await signIn(page, user);
+    await use(user);
+  },
+
+  async newPage({ browser, guard, world }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async (signedIn) => {
+      const context = await browser.newContext({ baseURL: world.url });
+      contexts.push(context);
+      guard(context);
+      const page = await context.newPage();
+      if (signedIn) await signIn(page, signedIn);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
