@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Language } from '@voucher/core';
+import { signedInStorage } from '@voucher/sandbox/app-storage';
 import type { Device, User } from '@voucher/sandbox/client/index';
 import { createDatabase } from '@voucher/sandbox/testing/postgres';
 import { startWorld, type World } from '@voucher/sandbox/testing/world';
@@ -27,12 +28,7 @@ interface Fixtures {
 }
 
 /** Makes the browser the device that `device` signed in on. Call it before the app is opened. */
-export async function signIn(page: Page, { tokens, deviceSecret }: Device) {
-  const entries = {
-    installed: 'true',
-    'secure.deviceSecret': deviceSecret,
-    'secure.session': JSON.stringify({ ...tokens, id: randomUUID() }),
-  };
+export async function signIn(page: Page, device: Device) {
   // Once only, so that a sign-out or a token refresh outlasts a reload.
   await page.context().addInitScript(
     ([marker, saved]) => {
@@ -40,7 +36,7 @@ export async function signIn(page: Page, { tokens, deviceSecret }: Device) {
       for (const [key, value] of Object.entries(saved)) localStorage.setItem(key, value);
       localStorage.setItem(marker, 'true');
     },
-    [`seeded.${randomUUID()}`, entries] as const,
+    [`seeded.${randomUUID()}`, signedInStorage(device)] as const,
   );
 }
 

@@ -19,3 +19,11 @@ export const DEMO_PEOPLE = {
 export function demoStallholder(number: number): Person {
   return demoPerson('상인데모', `010000001${String(number).padStart(2, '0')}`, '1965-05-05');
 }
+
+export type DemoRole = keyof typeof DEMO_PEOPLE;
+
+export const DEMO_OPERATOR = {
+  username: 'demo',
+  name: '데모 운영자',
+  password: 'sandbox-only-demo',
+};

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 import { StartUpError } from '@voucher/server/production/start-up-error';
 
@@ -45,7 +45,7 @@ export function postgresProgram(name: string): string {
       newestFirst.map((version) => `${debian}/${version}/bin`),
     );
   });
-  return join(dirname(initdb), name);
+  return join(dirname(realpathSync(initdb)), name);
 }
 
 export function chromiumPath(): string {

@@ -1,0 +1,3 @@
+export function CardTerminalPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MallPanel(): null {
+  return null;
+}
