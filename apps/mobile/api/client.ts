@@ -2,7 +2,7 @@ import { SECOND_MS, routeAddress } from '@voucher/core';
 import type { RouteInput, RouteName, RouteReply, Tokens } from '@voucher/core/api';
 import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { API_URL } from '@/constants/apiUrl';
-import { endSession, renewTokens, useSession, type Session } from '@/stores/session';
+import { endSession, keepSession, useSession, type Session } from '@/stores/session';
 import { RefusalError, UnknownOutcomeError, isRefusal } from './errors';
 
 export * from './errors';
@@ -13,7 +13,9 @@ const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 export const http = axios.create({
   baseURL: API_URL,
   timeout: CALL_TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
+  // A Wi-Fi portal answers 200 with a page, which must not pass for a reply.
+  responseType: 'json',
+  transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
 });
 
 /** An axios error holds the request's body and token, so none leaves this file. */
@@ -39,16 +41,18 @@ async function send<Reply>(request: AxiosRequestConfig, accessToken?: string): P
 /** Refresh tokens rotate, so all calls that went out with the same tokens share one refresh. */
 const refreshes = new WeakMap<Session, Promise<Tokens>>();
 
-function refresh(expired: Session): Promise<Tokens> {
-  const current = useSession.getState().session;
-  if (current?.id !== expired.id) return Promise.reject(new RefusalError('UNAUTHENTICATED'));
+function isCurrent({ id }: Session): boolean {
+  return useSession.getState().session?.id === id;
+}
 
+function refresh(expired: Session): Promise<Tokens> {
   let refreshing = refreshes.get(expired);
   if (!refreshing) {
     refreshing = send<Tokens>(
       requestFor('POST /auth/refresh', { body: { refreshToken: expired.refreshToken } }),
     ).then(async (tokens) => {
-      await renewTokens(expired.id, tokens);
+      if (!isCurrent(expired)) throw new RefusalError('UNAUTHENTICATED');
+      await keepSession({ ...tokens, id: expired.id });
       return tokens;
     });
     refreshes.set(expired, refreshing);
@@ -63,13 +67,13 @@ async function sendSignedIn<Reply>(request: AxiosRequestConfig): Promise<Reply> 
   try {
     return await send<Reply>(request, session?.accessToken);
   } catch (error) {
-    if (!session || !isRefusal(error, 'UNAUTHENTICATED')) throw error;
+    if (!session || !isCurrent(session) || !isRefusal(error, 'UNAUTHENTICATED')) throw error;
   }
   try {
-    return await send<Reply>(request, (await refresh(session)).accessToken);
+    const { accessToken } = await refresh(session);
+    return await send<Reply>(request, accessToken);
   } catch (error) {
-    if (isRefusal(error, 'UNAUTHENTICATED') && useSession.getState().session?.id === session.id)
-      await endSession('expired');
+    if (isRefusal(error, 'UNAUTHENTICATED') && isCurrent(session)) await endSession('expired');
     throw error;
   }
 }

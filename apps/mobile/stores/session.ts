@@ -49,19 +49,16 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ deviceSecret, session });
 }
 
-export async function startSession(tokens: Tokens): Promise<void> {
-  const session = { ...tokens, id: randomUUID() };
-  await secureStorage.set(SESSION_KEY, JSON.stringify(session));
-  await openCache(session.id);
+/** Uses these tokens from now on, also after a restart. */
+export async function keepSession(session: Session): Promise<void> {
   useSession.setState({ session, endReason: null });
+  await secureStorage.set(SESSION_KEY, JSON.stringify(session));
 }
 
-/** Does nothing if that sign-in has ended meanwhile. */
-export async function renewTokens(id: string, tokens: Tokens): Promise<void> {
-  if (useSession.getState().session?.id !== id) return;
-  const session = { ...tokens, id };
-  useSession.setState({ session });
-  await secureStorage.set(SESSION_KEY, JSON.stringify(session));
+export async function startSession(tokens: Tokens): Promise<void> {
+  const id = randomUUID();
+  await openCache(id);
+  await keepSession({ ...tokens, id });
 }
 
 /** Forgets the tokens and wipes the cached data. `signOut` also tells the server. */
