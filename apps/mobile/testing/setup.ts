@@ -14,6 +14,8 @@ jest.mock(
 );
 // Its timers would keep Jest from exiting.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+// An icon would otherwise load its font, and change state after the test's last step.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
 jest.mock('@/services/MapView', () => require('./MapView'));

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { bankName } from '@voucher/core';
 import type { HistoryItem } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, StatusBadge, Text, type IconName } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useLanguage } from '@/stores/language';
 import { space, type Tone } from '@/theme';
 import { movementOf } from './movement';
 
@@ -62,8 +64,9 @@ interface HistoryRowProps {
 export function HistoryRow({ item, withDay }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const navigation = useNavigation();
-  const { kind, status, channel, counterparty, bankAmount, createdAt } = item;
+  const { kind, status, channel, counterparty, bankCode, bankAmount, createdAt } = item;
   const { icon, tone, screen } = KINDS[kind];
   const movement = movementOf(item);
   const { sign, color } = AMOUNTS[movement];
@@ -78,7 +81,7 @@ export function HistoryRow({ item, withDay }: HistoryRowProps): ReactElement {
       icon={channel ? CHANNEL_ICONS[channel] : icon}
       tone={movement === 'void' ? 'neutral' : tone}
       title={isBankRow ? what : counterparty}
-      subtitle={`${when} · ${isBankRow ? counterparty : what}`}
+      subtitle={`${when} · ${bankCode ? bankName(bankCode, language) : what}`}
       chevron={false}
       onPress={() => navigation.navigate(screen, { id: item.recordId })}
       value={
