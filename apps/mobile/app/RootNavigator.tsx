@@ -8,7 +8,7 @@ import { useSession } from '@/stores/session';
 import { moneyLayout } from './moneyLayout';
 import { stackScreens, type StackParams } from './routes';
 import { Tabs } from './Tabs';
-import { useExpiryNotice, useLanguageSync } from './useSessionEffects';
+import { useLanguageSync } from './useLanguageSync';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -17,7 +17,6 @@ export function RootNavigator(): ReactElement {
   const mayEnter = useSession(({ session, isOnboarding }) => session !== null && !isOnboarding);
   const isReady = mayEnter && me?.step === 'ready';
   useLanguageSync();
-  useExpiryNotice();
 
   return (
     <>

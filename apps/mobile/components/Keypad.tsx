@@ -71,9 +71,7 @@ export function Keypad({
                 {key.icon ? (
                   <Icon name={key.icon} size={26} color="secondary" />
                 ) : (
-                  <Text variant="heading" maxFontSizeMultiplier={1.5}>
-                    {key.label}
-                  </Text>
+                  <Text variant="heading">{key.label}</Text>
                 )}
               </Touchable>
             ) : (

@@ -62,7 +62,7 @@ export function Screen({
             style={styles.back}
           />
         )}
-        <View style={styles.fill}>
+        <View style={styles.title}>
           {header ??
             (title ? (
               <Text variant={goBack ? 'title' : 'heading'} heading={1}>
@@ -70,7 +70,7 @@ export function Screen({
               </Text>
             ) : null)}
         </View>
-        {headerRight}
+        <View style={styles.right}>{headerRight}</View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 60,
@@ -107,6 +109,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.edge,
     paddingRight: space.sm,
   },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  right: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   back: { marginLeft: -space.lg },
   content: {
     flexGrow: 1,

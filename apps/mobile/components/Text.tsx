@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typeScale, type ColorName, type TextVariant } from '@/theme';
 import { textFont, typeset } from './typeset';
 
-/** Large type grows less with the phone's text size, so that an amount stays on one line. */
-const LARGEST_GROWN_SIZE = 48;
+/** Type that is large already grows less with the phone's text size, so that words stay whole. */
+const MAX_GROWTH: Partial<Record<TextVariant, number>> = { giant: 1.1, figure: 1.3, heading: 1.6 };
+
+/** A long amount shrinks to stay on one line. A browser cannot do that, and would cut it short. */
+const ONE_LINE = Platform.select({ native: { numberOfLines: 1, adjustsFontSizeToFit: true } });
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,7 +30,8 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={LARGEST_GROWN_SIZE / size.fontSize}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
+      {...((variant === 'giant' || variant === 'figure') && ONE_LINE)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       style={[

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { useOnline } from '@/hooks/useOnline';
 import { colors, radius, space } from '@/theme';
 
+const TWO_ROWS_ABOVE = 1.25;
+
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const isOnline = useOnline();
   const offlineReason = isOnline ? undefined : t('common.offline.moneyDisabled');
 
@@ -33,7 +36,7 @@ export function HomeActions(): ReactElement {
             accessibilityHint={offlineReason}
             disabled={!isOnline}
             onPress={open}
-            style={styles.action}
+            style={[styles.action, fontScale > TWO_ROWS_ABOVE && styles.half]}
           >
             <View style={styles.disc}>
               <Icon name={icon} size={24} color="onBrand" />
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
   },
   off: { opacity: 0.45 },
   action: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: 6 },
+  half: { minWidth: '45%' },
   disc: {
     width: 54,
     height: 54,
