@@ -20,7 +20,11 @@ export function RootNavigator(): ReactElement {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        // A link that arrives before sign-in opens after it.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+      >
         {isReady ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -31,10 +31,8 @@ export const common: Translation<typeof korean> = {
   },
   amount: {
     label: 'Amount',
-    prompt: 'Enter an amount',
     add: 'Add {{amount, won}}',
     erase: 'Delete last digit',
-    clear: 'Clear',
   },
   offline: {
     title: 'You are offline',

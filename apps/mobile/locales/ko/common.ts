@@ -25,10 +25,8 @@ export const common = {
   tabs: { History: '내역', PayQr: 'QR 결제', Home: '홈', Nearby: '주변', Settings: '설정' },
   amount: {
     label: '금액',
-    prompt: '금액을 입력해 주세요',
     add: '{{amount, won}} 더하기',
     erase: '한 글자 지우기',
-    clear: '모두 지우기',
   },
   offline: {
     title: '연결이 끊겼어요',
