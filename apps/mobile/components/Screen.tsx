@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -46,8 +46,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const goBack =
-    onBack === undefined && !isTab && navigation.canGoBack() ? navigation.goBack : onBack;
+  const { key } = useRoute();
+  // `canGoBack` is still false while a screen that a link opened is first drawn.
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const goBack = onBack === undefined && !isTab && !isFirst ? navigation.goBack : onBack;
 
   return (
     <View
