@@ -1,3 +1,5 @@
+import { showToast } from '@/components';
+import { i18n } from '@/locales';
 import type { PermissionName, Permissions, PermissionState } from './permissions';
 
 const STATES = { granted: 'granted', prompt: 'askable', denied: 'blocked' } as const;
@@ -49,5 +51,6 @@ export const permissions: Permissions = {
       () => 'blocked',
     );
   },
-  async openSettings() {},
+  // A page cannot open the browser's settings.
+  openSettings: async () => showToast(i18n.t('notifications.permission.inBrowser'), 'info'),
 };

@@ -1,5 +1,41 @@
 import type { SameKeys } from '../text/types';
 
-export const ko = {};
+export const ko = {
+  title: '공지·혜택 알림',
+  hint: '가입한 모든 사용자의 알림함과 휴대폰으로 보내요.',
+  write: '새 알림 쓰기',
+  warning: '모든 사용자에게 바로 보내요. 보낸 뒤에는 고치거나 취소할 수 없어요.',
+  send: '모두에게 보내기',
+  type: '종류',
+  types: { Notice: '공지', Promo: '혜택 (광고)' },
+  bodyKo: '내용 (한국어)',
+  bodyKoHint: '500자까지 쓸 수 있어요.',
+  bodyEn: '내용 (영어)',
+  bodyEnHint: '비워 두면 모두에게 한국어로 보내요.',
+  sentAt: '보낸 때',
+  recipients: '받은 사람',
+  progress: '상태',
+  sending: '보내는 중',
+  sent: '보냄',
+  none: '아직 보낸 알림이 없어요.',
+};
 
-export const en: SameKeys<typeof ko> = {};
+export const en: SameKeys<typeof ko> = {
+  title: 'Announcements',
+  hint: "Sent to every user's inbox and phone.",
+  write: 'Write an announcement',
+  warning: 'This goes to every user at once. It cannot be edited or taken back.',
+  send: 'Send to everyone',
+  type: 'Type',
+  types: { Notice: 'Notice', Promo: 'Promotion (ad)' },
+  bodyKo: 'Text in Korean',
+  bodyKoHint: 'Up to 500 characters.',
+  bodyEn: 'Text in English',
+  bodyEnHint: 'If left empty, everyone gets the Korean.',
+  sentAt: 'Sent at',
+  recipients: 'Recipients',
+  progress: 'Status',
+  sending: 'Sending',
+  sent: 'Sent',
+  none: 'Nothing has been sent yet.',
+};

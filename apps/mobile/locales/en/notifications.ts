@@ -2,5 +2,20 @@ import type { notifications as korean } from '../ko/notifications';
 import type { Translation } from '../types';
 
 export const notifications: Translation<typeof korean> = {
+  title: 'Notifications',
+  bell: 'Notifications, {{count}} unread',
+  readAll: 'Mark all read',
+  unread: 'New',
+  types: { Payment: 'Activity', Notice: 'Notice', Promo: 'Promotion (ad)' },
+  empty: {
+    title: 'No notifications yet',
+    body: 'Payment alerts, announcements and promotions appear here.',
+  },
+  permission: {
+    title: 'Turn on notifications',
+    body: 'Learn at once of a payment that you did not make.',
+    allow: 'Turn on',
+    inBrowser: 'Change permissions in the site settings, beside the address bar.',
+  },
   refusals: {},
 };

@@ -1,7 +1,10 @@
 import type { ScreenTable } from '@/app/screenTable';
+import { InboxScreen } from './InboxScreen';
 
 export type NotificationParams = {
   Inbox: undefined;
 };
 
-export const notificationScreens: Partial<ScreenTable<NotificationParams>> = {};
+export const notificationScreens: ScreenTable<NotificationParams> = {
+  Inbox: { component: InboxScreen, path: 'inbox' },
+};

@@ -1,0 +1,103 @@
+import type { MerchantCategory } from '@voucher/core';
+import type { NearbyMerchant } from '@voucher/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Card,
+  DetailRows,
+  ListRow,
+  Sheet,
+  StatusBadge,
+  Text,
+  type IconName,
+} from '@/components';
+
+const ICONS: Record<MerchantCategory, IconName> = {
+  produce: 'nutrition-outline',
+  meat: 'flame-outline',
+  seafood: 'fish-outline',
+  restaurant: 'restaurant-outline',
+  cafe: 'cafe-outline',
+  grocery: 'basket-outline',
+  clothing: 'shirt-outline',
+  household: 'home-outline',
+  other: 'storefront-outline',
+};
+
+/** No finer than a phone's position is known. */
+function distanceText(metres: number): string {
+  const rounded = Math.max(10, Math.round(metres / 10) * 10);
+  return rounded < 1000 ? `${rounded}m` : `${(metres / 1000).toFixed(metres < 10_000 ? 1 : 0)}km`;
+}
+
+export function MerchantRow({
+  shop,
+  onPress,
+}: {
+  shop: NearbyMerchant;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const where = shop.distanceMetres === null ? shop.address : distanceText(shop.distanceMetres);
+  return (
+    <ListRow
+      icon={ICONS[shop.category]}
+      title={shop.name}
+      subtitle={`${t(`CATEGORIES.${shop.category}`)} · ${where}`}
+      onPress={onPress}
+    >
+      {shop.hours ? (
+        <Text variant="caption" color="faint">
+          {shop.hours}
+        </Text>
+      ) : null}
+      {shop.promotions.map(({ id, benefitType, value }) => (
+        <StatusBadge
+          key={id}
+          tone="success"
+          label={t(`merchant.promotions.benefit.${benefitType}`, { value })}
+        />
+      ))}
+    </ListRow>
+  );
+}
+
+export function MerchantSheet({
+  shop,
+  onClose,
+}: {
+  shop: NearbyMerchant;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const facts = [
+    [t('nearby.category'), t(`CATEGORIES.${shop.category}`)],
+    [t('nearby.shop.address'), `${shop.province} ${shop.district} ${shop.address}`],
+    [
+      t('nearby.shop.distance'),
+      shop.distanceMetres === null ? '' : distanceText(shop.distanceMetres),
+    ],
+    [t('nearby.shop.hours'), shop.hours],
+    [t('nearby.shop.phone'), shop.phone],
+  ] as const;
+  return (
+    <Sheet open title={shop.name} onClose={onClose}>
+      {shop.description ? <Text color="secondary">{shop.description}</Text> : null}
+      {shop.promotions.map(({ id, title, benefitType, value, endsAt }) => (
+        <Banner
+          key={id}
+          tone="success"
+          icon="pricetag"
+          title={t(`merchant.promotions.benefit.${benefitType}`, { value })}
+          body={`${title}\n${t('nearby.shop.until', { endsAt })}`}
+        />
+      ))}
+      <Card>
+        <DetailRows
+          rows={facts.filter(([, value]) => value).map(([label, value]) => ({ label, value }))}
+        />
+      </Card>
+    </Sheet>
+  );
+}
