@@ -1,4 +1,4 @@
-import type { MerchantCategory } from '@voucher/core';
+import { CATEGORY_NAMES, type MerchantCategory } from '@voucher/core';
 import type { NearbyMerchant } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import {
   Text,
   type IconName,
 } from '@/components';
+import { useLanguage } from '@/stores/language';
 
 const ICONS: Record<MerchantCategory, IconName> = {
   produce: 'nutrition-outline',
@@ -39,12 +40,13 @@ export function MerchantRow({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const where = shop.distanceMetres === null ? shop.address : distanceText(shop.distanceMetres);
   return (
     <ListRow
       icon={ICONS[shop.category]}
       title={shop.name}
-      subtitle={`${t(`CATEGORIES.${shop.category}`)} · ${where}`}
+      subtitle={`${CATEGORY_NAMES[shop.category][language]} · ${where}`}
       onPress={onPress}
     >
       {shop.hours ? (
@@ -71,8 +73,9 @@ export function MerchantSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const facts = [
-    [t('nearby.category'), t(`CATEGORIES.${shop.category}`)],
+    [t('nearby.category'), CATEGORY_NAMES[shop.category][language]],
     [t('nearby.shop.address'), `${shop.province} ${shop.district} ${shop.address}`],
     [
       t('nearby.shop.distance'),

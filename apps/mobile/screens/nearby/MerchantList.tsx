@@ -1,4 +1,4 @@
-import { MERCHANT_CATEGORIES, type MerchantCategory } from '@voucher/core';
+import { CATEGORY_NAMES, MERCHANT_CATEGORIES, type MerchantCategory } from '@voucher/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { useMerchants } from '@/api/nearby';
 import { Button, EmptyState, PagedList, Pills, Screen, Text } from '@/components';
 import type { Position } from '@/services/location';
 import { MapView } from '@/services/MapView';
+import { useLanguage } from '@/stores/language';
 import { colors, radius, space } from '@/theme';
 import { MerchantRow, MerchantSheet } from './Merchant';
 
@@ -20,6 +21,7 @@ interface MerchantListProps {
 
 export function MerchantList({ place, onChangePlace }: MerchantListProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [category, setCategory] = useState<MerchantCategory>();
   const [selectedId, select] = useState<string>();
   const query = useMerchants({ ...place, category });
@@ -50,7 +52,10 @@ export function MerchantList({ place, onChangePlace }: MerchantListProps): React
         onChange={setCategory}
         options={[
           { value: undefined, label: t('nearby.all') },
-          ...MERCHANT_CATEGORIES.map((value) => ({ value, label: t(`CATEGORIES.${value}`) })),
+          ...MERCHANT_CATEGORIES.map((value) => ({
+            value,
+            label: CATEGORY_NAMES[value][language],
+          })),
         ]}
       />
       {pins.length > 0 && (
