@@ -18,7 +18,8 @@ const NOT_REGISTERED = {
 
 /**
  * Stands in for Expo's push service, and delivers nothing. A word in the token picks its fate:
- * `unregistered` fails in the ticket, and `uninstalled` only in the receipt.
+ * `unregistered` fails in the ticket, `uninstalled` only in the receipt, and `foreign` belongs to
+ * another Expo project.
  */
 export const startPush: StartExtension = async () => {
   let received: ReceivedPush[] = [];
@@ -37,18 +38,26 @@ export const startPush: StartExtension = async () => {
     return reply.code(503).send({ errors: [{ code: 'UNAVAILABLE', message: 'Try again later' }] });
   });
 
-  http.post('/--/api/v2/push/send', async ({ body }) => ({
-    data: z
-      .array(message)
-      .max(100)
-      .parse(body)
-      .map((push) => {
-        if (push.to.includes('unregistered')) return NOT_REGISTERED;
-        const id = randomUUID();
-        received = [{ ...push, id }, ...received].slice(0, KEPT_MESSAGES);
-        return { status: 'ok', id };
-      }),
-  }));
+  http.post('/--/api/v2/push/send', async ({ body }, reply) => {
+    const pushes = z.array(message).max(100).parse(body);
+    const details: Record<string, string[]> = {};
+    for (const { to } of pushes)
+      (details[to.includes('foreign') ? '@other/app' : '@our/app'] ??= []).push(to);
+    if (Object.keys(details).length > 1)
+      return reply
+        .code(400)
+        .send({
+          errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed projects', details }],
+        });
+
+    const data = pushes.map((push) => {
+      if (push.to.includes('unregistered')) return NOT_REGISTERED;
+      const id = randomUUID();
+      received = [{ ...push, id }, ...received].slice(0, KEPT_MESSAGES);
+      return { status: 'ok', id };
+    });
+    return { data };
+  });
 
   http.post('/--/api/v2/push/getReceipts', async ({ body }) => {
     const { ids } = z.object({ ids: z.array(z.string()).max(1000) }).parse(body);

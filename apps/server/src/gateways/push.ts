@@ -1,20 +1,71 @@
 import { SECOND_MS } from '@voucher/core';
-import { Expo } from 'expo-server-sdk';
+import {
+  Expo,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+  type ExpoPushTicket,
+} from 'expo-server-sdk';
+import type { Logger } from 'pino';
 import { Pool } from 'undici';
 import type { Config } from '../platform/config';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
+export const PUSH_BATCH = Expo.pushNotificationChunkSizeLimit;
+export const RECEIPT_BATCH = Expo.pushNotificationReceiptChunkSizeLimit;
 
-export type PushService = Pick<
-  Expo,
-  'sendPushNotificationsAsync' | 'getPushNotificationReceiptsAsync'
->;
+type Message = ExpoPushMessage & { to: string };
 
-export function createPush({ url = 'https://exp.host', accessToken }: Config['push']): PushService {
+/** Null means that no valid answer came. */
+export interface Push {
+  /** One ticket for each message, in order. */
+  send(messages: Message[]): Promise<ExpoPushTicket[] | null>;
+  receipts(ticketIds: string[]): Promise<Record<string, ExpoPushReceipt> | null>;
+}
+
+interface ExpoError extends Error {
+  code?: string;
+  statusCode?: number;
+  details?: Record<string, string[]>;
+}
+
+export function createPush(
+  { url = 'https://exp.host', accessToken }: Config['push'],
+  log: Logger,
+): Push {
   // The SDK has no option for an address or a time limit. A pool gives it both.
   const httpAgent = new Pool(new URL(url).origin, {
     headersTimeout: TIMEOUT_MS,
     bodyTimeout: TIMEOUT_MS,
   });
-  return new Expo({ accessToken, httpAgent });
+  const expo = new Expo({ accessToken, httpAgent });
+
+  /** Expo refuses a whole request that mixes projects, so one foreign token would hold up everyone. */
+  async function sendByProject(messages: Message[], error: ExpoError): Promise<ExpoPushTicket[]> {
+    if (error.code !== 'PUSH_TOO_MANY_EXPERIENCE_IDS') throw error;
+    const tickets = new Map<Message, ExpoPushTicket>();
+    for (const tokens of Object.values(error.details ?? {})) {
+      const own = messages.filter(({ to }) => tokens.includes(to));
+      const answers = await expo.sendPushNotificationsAsync(own).catch(noAnswer);
+      answers?.forEach((ticket, index) => tickets.set(own[index]!, ticket));
+    }
+    if (tickets.size === 0) throw error;
+    return messages.map(
+      (message) => tickets.get(message) ?? { status: 'error', message: 'Not sent' },
+    );
+  }
+
+  function noAnswer({ name, code, statusCode }: ExpoError): null {
+    // Not the error itself, whose text can quote tokens.
+    log.warn({ failure: code ?? name, statusCode }, "Expo's push service gave no valid answer");
+    return null;
+  }
+
+  return {
+    send: (messages) =>
+      expo
+        .sendPushNotificationsAsync(messages)
+        .catch((error: ExpoError) => sendByProject(messages, error))
+        .catch(noAnswer),
+    receipts: (ticketIds) => expo.getPushNotificationReceiptsAsync(ticketIds).catch(noAnswer),
+  };
 }

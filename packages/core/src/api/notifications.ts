@@ -52,7 +52,7 @@ export const notificationRoutes = {
     reply: pageOf(notification),
   },
   'GET /notifications/unread': {
-    summary: 'How many notifications are unread, counted up to 100',
+    summary: 'How many of the newest 500 notifications are unread',
     access: 'user',
     reply: z.object({ count: z.int() }),
   },
