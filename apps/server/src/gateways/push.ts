@@ -6,12 +6,14 @@ import {
   type ExpoPushTicket,
 } from 'expo-server-sdk';
 import type { Logger } from 'pino';
-import { Pool } from 'undici';
+import { Agent } from 'undici';
 import type { Config } from '../platform/config';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 export const PUSH_BATCH = Expo.pushNotificationChunkSizeLimit;
 export const RECEIPT_BATCH = Expo.pushNotificationReceiptChunkSizeLimit;
+
+const connections = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
 
 type Message = ExpoPushMessage & { to: string };
 
@@ -32,11 +34,11 @@ export function createPush(
   { url = 'https://exp.host', accessToken }: Config['push'],
   log: Logger,
 ): Push {
-  // The SDK has no option for an address or a time limit. A pool gives it both.
-  const httpAgent = new Pool(new URL(url).origin, {
-    headersTimeout: TIMEOUT_MS,
-    bodyTimeout: TIMEOUT_MS,
-  });
+  // The SDK has no option for its address.
+  const { origin } = new URL(url);
+  const httpAgent = connections.compose(
+    (dispatch) => (request, handler) => dispatch({ ...request, origin }, handler),
+  );
   const expo = new Expo({ accessToken, httpAgent });
 
   /** Expo refuses a whole request that mixes projects, so one foreign token would hold up everyone. */
