@@ -62,6 +62,12 @@ export function retryUnknownAction(): void {
   if (phase.name === 'unknown') void run?.repeat();
 }
 
+/** For a call that the server has not seen: the prompt again, under the same key. */
+export function confirmUnseenAction(): void {
+  const { run, phase } = getState();
+  if (phase.name === 'unseen') void run?.confirm();
+}
+
 export function showMoneyAction(): void {
   setState({ isPutOff: false });
   retryUnknownAction();

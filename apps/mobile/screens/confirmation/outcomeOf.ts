@@ -3,7 +3,12 @@ import { isRefusal } from '@/api/errors';
 import { goToTab, navigationRef } from '@/app/navigation';
 import type { ButtonProps, IconName } from '@/components';
 import { errorText } from '@/locales/errorText';
-import { putOffMoneyAction, retryRefusedAction, retryUnknownAction } from '@/stores/moneyAction';
+import {
+  confirmUnseenAction,
+  putOffMoneyAction,
+  retryRefusedAction,
+  retryUnknownAction,
+} from '@/stores/moneyAction';
 import type { MoneyActionRun, Phase } from '@/stores/MoneyActionRun';
 import type { Tone } from '@/theme';
 
@@ -112,7 +117,7 @@ export function outcomeOf(
         buttons: [
           {
             label: t('authMethods.outcome.confirmAgain'),
-            onPress: () => run.confirm(),
+            onPress: confirmUnseenAction,
             disabledReason: cannotSend,
           },
           {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,16 @@ import { PaymentResult } from './PaymentResult';
 import { PriceForm } from './PriceForm';
 import { ShopCard } from './ShopCard';
 
-export function PayAmountScreen({ route, navigation }: ScreenProps<'PayAmount'>): ReactElement {
+export function PayAmountScreen({ route }: ScreenProps<'PayAmount'>): ReactElement {
+  // A link to another shop reuses this screen, and must not inherit a price or a result.
+  return <PayShop key={route.params.merchantCode} merchantCode={route.params.merchantCode} />;
+}
+
+function PayShop({ merchantCode }: { merchantCode: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const payment = useMoneyAction('POST /payments', 'PaymentDetail');
-  const payee = useQuery({ ...payeeQuery(route.params.merchantCode), enabled: !payment.record });
+  const payee = useQuery({ ...payeeQuery(merchantCode), enabled: !payment.record });
   const wallet = useQuery({ ...walletQuery, ...usePolling(), enabled: !payment.record });
 
   if (payment.record)
