@@ -16,6 +16,7 @@ jest.mock(
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 // An icon would otherwise load its font, and change state after the test's last step.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock('expo-linking', () => ({ createURL: () => 'marketvoucher://' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
 jest.mock('@/services/MapView', () => require('./MapView'));
