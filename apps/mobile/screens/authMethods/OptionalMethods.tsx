@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeMe } from '@/api/authMethods';
 import { call } from '@/api/client';
-import { Banner, Card, Divider, SwitchRow, Text, showToast } from '@/components';
+import { Banner, Card, Divider, ListRow, SwitchRow, Text, showToast } from '@/components';
 import { errorText } from '@/locales/errorText';
 import { biometrics } from '@/services/biometrics';
 import { askConfirmation } from '@/stores/authPrompt';
@@ -57,6 +57,12 @@ export function OptionalMethods({ methods, password }: OptionalMethodsProps): Re
     if (secret) change.mutate({ method: 'biometric', secret });
   }
 
+  const biometricRow = {
+    icon: 'finger-print',
+    title: t('authMethods.biometric.name'),
+    subtitle: t(`authMethods.biometric.${sensor ?? 'unavailable'}`),
+  } as const;
+
   return (
     <>
       {change.error && <Banner tone="danger" body={errorText(t, change.error)} />}
@@ -72,16 +78,18 @@ export function OptionalMethods({ methods, password }: OptionalMethodsProps): Re
           }
         />
         <Divider />
-        <SwitchRow
-          icon="finger-print"
-          title={t('authMethods.biometric.name')}
-          subtitle={t(`authMethods.biometric.${sensor ?? 'unavailable'}`)}
-          value={hasBiometric}
-          disabled={change.isPending || (!sensor && !hasBiometric)}
-          onChange={(isOn) =>
-            isOn ? turnOnBiometrics() : change.mutate({ method: 'biometric', secret: null })
-          }
-        />
+        {sensor || hasBiometric ? (
+          <SwitchRow
+            {...biometricRow}
+            value={hasBiometric}
+            disabled={change.isPending}
+            onChange={(isOn) =>
+              isOn ? turnOnBiometrics() : change.mutate({ method: 'biometric', secret: null })
+            }
+          />
+        ) : (
+          <ListRow {...biometricRow} tone="neutral" />
+        )}
       </Card>
       <Text variant="caption" color="secondary">
         {t('authMethods.thisPhoneOnly')}

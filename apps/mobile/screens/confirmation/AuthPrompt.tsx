@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { navigationRef } from '@/app/navigation';
 import { Button, IconTile, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { errorText } from '@/locales/errorText';
 import { biometrics } from '@/services/biometrics';
 import { haptics } from '@/services/haptics';
@@ -16,13 +17,10 @@ import { PasswordPad } from './PasswordPad';
 import { PatternPad } from './PatternPad';
 import { useTries } from './useTries';
 
-/** On a shorter screen the shield gives its room to the keys. */
-const ROOMY_HEIGHT = 740;
-
 export function AuthPrompt({ summary, isSending, refusal, submit, cancel }: Prompt): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const { lockedUntil, warning } = useTries();
   const methods = useMe().data?.authMethods ?? [];
   const hasBiometric = methods.includes('biometric');
@@ -59,7 +57,7 @@ export function AuthPrompt({ summary, isSending, refusal, submit, cancel }: Prom
   return (
     <>
       <View style={styles.summary}>
-        {height >= ROOMY_HEIGHT && <IconTile name="shield-checkmark-outline" size={48} round />}
+        {!isShort && <IconTile name="shield-checkmark-outline" size={48} round />}
         <Text variant="title" heading={2} center style={styles.title}>
           {summary.title}
         </Text>

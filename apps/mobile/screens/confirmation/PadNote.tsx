@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldNote } from '@/components';
+import { FieldNote, Text } from '@/components';
 import { sizes } from '@/theme';
 
 export interface PadNoteProps {
@@ -15,11 +15,13 @@ export function PadNote({ error, hint, busy }: PadNoteProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.note}>
-      <FieldNote
-        center
-        error={busy ? null : error}
-        hint={busy ? t('authMethods.prompt.checking') : hint}
-      />
+      {error && !busy ? (
+        <FieldNote center error={error} />
+      ) : (
+        <Text color="secondary" center>
+          {busy ? t('authMethods.prompt.checking') : hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountEntry, Button, DetailRows, Screen } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { MoneyAction } from '@/hooks/useMoneyAction';
 import { errorText } from '@/locales/errorText';
 import { MoneyButton } from '@/screens/confirmation/MoneyButton';
@@ -20,6 +21,7 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isShort = useIsShortScreen();
   const [price, setPrice] = useState(0);
   const { promoDiscount, amount } = quotePrice(price, shop.promotions);
   const shortfall =
@@ -40,7 +42,7 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
 
   return (
     <Screen
-      title={t('pay.price.title')}
+      title={isShort ? shop.name : t('pay.price.title')}
       footer={
         shortfall ? (
           <Button
@@ -60,7 +62,7 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
         )
       }
     >
-      <ShopCard shop={shop} />
+      {!isShort && <ShopCard shop={shop} />}
       <AmountEntry
         value={price}
         onChange={setPrice}

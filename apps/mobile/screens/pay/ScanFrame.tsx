@@ -9,7 +9,7 @@ const TURNS = ['0deg', '90deg', '180deg', '270deg'];
 export function ScanFrame(): ReactElement {
   const side = Math.min(LARGEST_SIDE, useWindowDimensions().height * SHARE_OF_HEIGHT);
   return (
-    <View aria-hidden style={{ width: side, height: side }}>
+    <View aria-hidden style={[styles.window, { width: side, height: side }]}>
       {TURNS.map((rotate) => (
         <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
           <View style={styles.corner} />
@@ -20,6 +20,8 @@ export function ScanFrame(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The shadow dims the picture everywhere but inside the frame.
+  window: { borderRadius: radius.row, boxShadow: `0 0 0 1000px ${colors.scrim}` },
   corner: {
     width: 44,
     height: 44,

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.text,
   },
   glass: { backgroundColor: colors.glass, borderRadius: radius.round },
   content: {

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { IconTile, Screen, Text, type IconName } from '@/components';
 import { space } from '@/theme';
 
@@ -22,6 +22,16 @@ interface StepProps extends StepFrame {
 
 /** One question to a screen. */
 export function Step({ icon, title, body, low, children, ...screen }: StepProps): ReactElement {
+  // Steps are not screens of the navigator, so Android's Back would leave the whole flow.
+  const { onBack } = screen;
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    }).remove;
+  }, [onBack]);
+
   return (
     <Screen {...screen}>
       <View aria-live="polite" style={[styles.question, low && styles.centred]}>
