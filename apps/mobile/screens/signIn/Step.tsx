@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { IconTile, Screen, Text, type IconName } from '@/components';
@@ -24,13 +25,14 @@ interface StepProps extends StepFrame {
 export function Step({ icon, title, body, low, children, ...screen }: StepProps): ReactElement {
   // Steps are not screens of the navigator, so Android's Back would leave the whole flow.
   const { onBack } = screen;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return;
+    if (!onBack || !isFocused || Platform.OS !== 'android') return;
     return BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     }).remove;
-  }, [onBack]);
+  }, [onBack, isFocused]);
 
   return (
     <Screen {...screen}>
