@@ -31,6 +31,8 @@ function project(platform) {
       '^@/(.*)$': '<rootDir>/$1',
       // Its Node build, so that tests can reach a real server over HTTP.
       '^axios$': require.resolve('axios'),
+      // Its source, as Metro takes it: the compiled worklets would load all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
