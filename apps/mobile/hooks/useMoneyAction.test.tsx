@@ -54,17 +54,18 @@ test('a double tap makes one payment', async () => {
 test('a wrong password keeps the prompt open, and the next try uses the same key', async () => {
   await pay('905172');
   await screen.findByText(/Tries left before a 30-minute lock: 4/);
+  expect(await savedMoneyAction.load(user.id)).toBeNull();
   await enterPassword(user.password);
   await expectPaidOnce({ calls: 2 });
 });
 
 test('a timeout is repeated with the same key', async () => {
-  await fake.interfere({ route, mode: 'delay-reply', delayMs: 1000 });
+  await fake.interfere({ route, mode: 'delay-reply', delayMs: 3000 });
   let isFirst = true;
   const impatience = http.interceptors.request.use((request) => {
     if (request.url !== '/payments' || !isFirst) return request;
     isFirst = false;
-    return { ...request, timeout: 900 };
+    return { ...request, timeout: 500 };
   });
   await pay();
   await expectPaidOnce({ calls: 2 }).finally(() => http.interceptors.request.eject(impatience));

@@ -87,6 +87,8 @@ export class MoneyActionRun {
       return await callRoute(route, { ...input, body: { ...input.body, idempotencyKey, auth } });
     } catch (error) {
       if (isRefusal(error, 'UNDER_REVIEW') && error.record) return error.record;
+      // Nothing is outstanding after a wrong password, so the next launch has nothing to ask.
+      if (isAuthRefusal(error) && !this.mayHaveRun) await savedMoneyAction.remove(this.userId);
       if (!isUnknownOutcome(error)) throw error;
       this.mayHaveRun = true;
       const mayRepeat = repeatsLeft > 0 && !this.isAbandoned && onlineManager.isOnline();

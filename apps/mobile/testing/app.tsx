@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import {
-  act,
+  cleanup,
   fireEvent,
   render,
   screen,
@@ -26,7 +26,8 @@ beforeAll(async () => {
 }, 120_000);
 
 afterEach(async () => {
-  await act(() => endSession('signedOut'));
+  cleanup();
+  await endSession('signedOut');
   onlineManager.setOnline(true);
   await fake.reset();
 });
@@ -37,11 +38,19 @@ export function launch() {
   render(<App />);
 }
 
-/** Opens Home as a new user. */
-export async function launchSignedIn(plan?: Parameters<Fake['addUser']>[0]) {
+type Plan = Parameters<Fake['addUser']>[0];
+
+/** Leaves a new user's sign-in on the phone, for the next launch to find. */
+export async function signIn(plan?: Plan) {
   const user = await fake.addUser(plan);
   await secureStorage.set('deviceSecret', user.deviceSecret);
   await secureStorage.set('session', JSON.stringify({ ...user.tokens, id: user.id }));
+  return user;
+}
+
+/** Opens Home as a new user. */
+export async function launchSignedIn(plan?: Plan) {
+  const user = await signIn(plan);
   launch();
   await screen.findByText('Voucher balance');
   return user;

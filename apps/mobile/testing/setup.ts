@@ -17,6 +17,8 @@ jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: je
 // An icon would otherwise load its font, and change state after the test's last step.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-linking', () => ({ createURL: () => 'marketvoucher://' }));
+// The test renderer has no native views, and a sheet would warn of that each time it opens.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'Map', Marker: 'Marker' }));
 jest.mock('@/services/MapView', () => require('./MapView'));

@@ -27,7 +27,6 @@ export const authMethods: Translation<typeof korean> = {
     mismatch: 'The two patterns differ. Please start again.',
     tooShort: 'Join at least {{least}} dots.',
     canvas: 'Nine dots to draw the pattern on',
-    node: 'Dot {{node}}',
     tapInstead: 'Tap the dots one by one',
     clear: 'Start over',
     turnOn: 'Turn on the pattern',

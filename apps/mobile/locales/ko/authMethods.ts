@@ -24,7 +24,6 @@ export const authMethods = {
     mismatch: '두 패턴이 달라요. 처음부터 다시 그려 주세요.',
     tooShort: '점을 {{least}}개 이상 이어 주세요.',
     canvas: '패턴을 그리는 점 9개',
-    node: '{{node}}번 점',
     tapInstead: '점을 하나씩 눌러서 입력',
     clear: '다시 입력',
     turnOn: '패턴 등록',

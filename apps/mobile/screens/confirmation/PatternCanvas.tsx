@@ -90,7 +90,6 @@ export function PatternCanvas({
             <View key={node} style={styles.cell}>
               {byTapping ? (
                 <Touchable
-                  aria-label={t('authMethods.pattern.node', { node })}
                   disabled={disabled || isTaken}
                   onPress={() => onChange(extendPattern(pattern, node))}
                   style={look}
