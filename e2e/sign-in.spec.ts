@@ -137,7 +137,11 @@ test('a pattern pays when drawn or tapped, and can confirm a new password', asyn
   await page.getByRole('button', { name: '비밀번호 바꾸기' }).click();
   await choosePassword(page, '739104');
   await button(page, '점을 하나씩 눌러서 입력').click();
-  for (const node of [1, 3, 9]) await button(page, String(node)).click();
+  for (const node of [1, 3, 9])
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: String(node) })
+      .click();
   await inspect(page, 'pattern-tapped');
   await button(page, '확인').click();
   await expect(page.getByText('비밀번호를 바꿨어요')).toBeVisible();

@@ -21,6 +21,8 @@ export let fake: Fake;
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeAll(async () => {
+  // Real replies arrive when they will, and React would warn of each one.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   fake = await startFake();
   http.defaults.baseURL = fake.apiUrl;
 }, 120_000);
