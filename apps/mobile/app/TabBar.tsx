@@ -52,6 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               variant={isActive ? 'tag' : 'caption'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
             >
               {label}

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   key: { alignItems: 'center', justifyContent: 'center' },
   wide: { flex: 1, minHeight: 52, borderRadius: radius.row },
   round: { width: sizes.key, height: sizes.key, borderRadius: radius.round },
-  well: { backgroundColor: colors.well },
+  well: { backgroundColor: colors.well, borderColor: colors.border, borderWidth: 1 },
 });
