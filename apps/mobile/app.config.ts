@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND = '#315CFD';
 const APP_ID = process.env.APP_ID ?? 'com.example.marketvoucher';
-const { GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE, PUSH_PROJECT_ID } = process.env;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const NAME = { ko: '시장상품권', en: 'Market Voucher' };
 
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, infoPlist: { ...REASONS.ko } },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would carry the cached balance and history to another phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -86,7 +86,10 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-secure-store',
   ],
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY), pushProjectId: PUSH_PROJECT_ID },
+  extra: {
+    hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+    pushProjectId: process.env.PUSH_PROJECT_ID,
+  },
   experiments: { reactCompiler: true },
 };
 
