@@ -29,7 +29,7 @@ export const nearby: Translation<typeof korean> = {
     hours: 'Hours',
     phone: 'Phone',
     distance: 'Distance',
-    until: 'Until {{endsAt, dayTime}}',
+    until: 'Until {{endsAt, dateTime}}',
   },
   refusals: {},
 };

@@ -29,7 +29,7 @@ export const nearby = {
     hours: '영업시간',
     phone: '전화',
     distance: '거리',
-    until: '{{endsAt, dayTime}}까지',
+    until: '{{endsAt, dateTime}}까지',
   },
   refusals: {} satisfies RefusalTexts<typeof nearbyRefusals>,
 };
