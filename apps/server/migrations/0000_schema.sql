@@ -124,6 +124,17 @@ CREATE TABLE "promotions" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"body_ko" text NOT NULL,
+	"body_en" text NOT NULL,
+	"last_user_id" uuid NOT NULL,
+	"recipients" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -135,6 +146,19 @@ CREATE TABLE "notifications" (
 	"read" boolean DEFAULT false NOT NULL,
 	"push_due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -281,6 +305,7 @@ ALTER TABLE "licences" ADD CONSTRAINT "licences_merchant_id_merchants_id_fk" FOR
 ALTER TABLE "merchants" ADD CONSTRAINT "merchants_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merchants" ADD CONSTRAINT "merchants_payout_account_id_bank_accounts_id_fk" FOREIGN KEY ("payout_account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,8 +336,12 @@ CREATE UNIQUE INDEX "merchants_biz_reg_no_index" ON "merchants" USING btree ("bi
 CREATE INDEX "merchants_province_district_name_id_index" ON "merchants" USING btree ("province","district","name","id") WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
 CREATE INDEX "merchants_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
 CREATE INDEX "promotions_merchant_id_ends_at_index" ON "promotions" USING btree ("merchant_id","ends_at");--> statement-breakpoint
+CREATE INDEX "announcements_created_at_id_index" ON "announcements" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_push_due_at_index" ON "notifications" USING btree ("push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_outbox_index" ON "notifications" USING btree (("type" <> 'Payment'),"push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "push_tickets_due_at_index" ON "push_tickets" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_created_at_id_index" ON "payments" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_merchant_id_approved_at_id_index" ON "payments" USING btree ("merchant_id","approved_at","id");--> statement-breakpoint
 CREATE INDEX "payments_settlement_id_merchant_id_index" ON "payments" USING btree ("settlement_id","merchant_id");--> statement-breakpoint

@@ -4,8 +4,7 @@ import { addNotificationResponseReceivedListener } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { call } from '@/api/client';
 import { navigationRef } from '@/app/navigation';
-import { secureStorage } from '@/services/secureStorage';
-import { fake, launch, launchSignedIn, press } from '@/testing/app';
+import { fake, launch, launchSignedIn, press, signIn } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
 const BANNER = 'Turn on notifications';
@@ -47,9 +46,7 @@ test('after a refusal, a banner leads to the system settings', async () => {
 
 test('an announcement that launches the app opens the inbox', async () => {
   phone.launchPush = { subject: null };
-  const { id, deviceSecret, tokens } = await fake.addUser();
-  await secureStorage.set('deviceSecret', deviceSecret);
-  await secureStorage.set('session', JSON.stringify({ ...tokens, id }));
+  await signIn();
   launch();
   await screen.findByText('No notifications yet');
   expect(phone.launchPush).toBeNull();
