@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 import { users } from '../sign-in/tables';
 
@@ -17,7 +17,12 @@ export const bankAccounts = pgTable(
     numberFingerprint: text().notNull(),
     maskedNumber: text().notNull(),
     holderName: text().notNull(),
+    nickname: text(),
+    /** The user picked it as their default. */
+    preferred: boolean().notNull().default(false),
     createdAt: instant().notNull(),
+    /** When the bank told us that it is closed. */
+    closedAt: instant(),
     deletedAt: instant(),
   },
   (t) => [

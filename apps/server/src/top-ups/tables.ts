@@ -1,3 +1,4 @@
+import type { TopUp } from '@voucher/core/api';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bankAccounts } from '../bank-accounts/tables';
 import { instant, won } from '../platform/columns';
@@ -20,6 +21,7 @@ export const topUps = pgTable(
     status: text()
       .$type<'Pending' | 'Held' | 'Completed' | 'Failed' | 'Cancelled' | 'Refunded'>()
       .notNull(),
+    failureReason: text().$type<TopUp['failureReason']>(),
     createdAt: instant().notNull(),
     completedAt: instant(),
   },

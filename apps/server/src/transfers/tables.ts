@@ -29,6 +29,9 @@ export const transfers = pgTable(
   (t) => [
     index().on(t.recordId),
     index()
+      .on(t.accountId)
+      .where(sql`${t.status} = 'Pending'`),
+    index()
       .on(t.dueAt)
       .where(sql`${t.status} = 'Pending'`),
   ],
@@ -50,6 +53,8 @@ export const payouts = pgTable(
     faceAmount: won().notNull(),
     amount: won().notNull(),
     status: text().$type<'Sending' | 'Paid' | 'NeedsAccount'>().notNull(),
+    /** Why the bank refused its last transfer, while it waits for another account. */
+    refusal: text().$type<TransferRefusal>(),
     createdAt: instant().notNull(),
     paidAt: instant(),
   },
