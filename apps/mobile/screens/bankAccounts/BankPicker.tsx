@@ -82,12 +82,7 @@ function BankSearch({ onPick }: Pick<BankPickerProps, 'onPick'>): ReactElement {
       )}
       <View style={styles.grid}>
         {banks.map((bank) => (
-          <Touchable
-            key={bank.code}
-            aria-label={bank[language]}
-            onPress={() => onPick(bank.code)}
-            style={styles.bank}
-          >
+          <Touchable key={bank.code} onPress={() => onPick(bank.code)} style={styles.bank}>
             <BankMark bankCode={bank.code} />
             <Text variant="label" style={styles.name}>
               {bank[language]}
