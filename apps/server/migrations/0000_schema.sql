@@ -6,7 +6,10 @@ CREATE TABLE "bank_accounts" (
 	"number_fingerprint" text NOT NULL,
 	"masked_number" text NOT NULL,
 	"holder_name" text NOT NULL,
+	"nickname" text,
+	"preferred" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -262,6 +265,7 @@ CREATE TABLE "top_ups" (
 	"discount_rate_bps" integer NOT NULL,
 	"charged_amount" bigint NOT NULL,
 	"status" text NOT NULL,
+	"failure_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"completed_at" timestamp (3) with time zone
 );
@@ -275,6 +279,7 @@ CREATE TABLE "payouts" (
 	"face_amount" bigint NOT NULL,
 	"amount" bigint NOT NULL,
 	"status" text NOT NULL,
+	"refusal" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone
 );
@@ -356,4 +361,5 @@ CREATE INDEX "top_ups_user_id_created_at_id_index" ON "top_ups" USING btree ("us
 CREATE INDEX "payouts_user_id_created_at_id_index" ON "payouts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_source_id_index" ON "payouts" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "transfers_record_id_index" ON "transfers" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "transfers_account_id_index" ON "transfers" USING btree ("account_id") WHERE "transfers"."status" = 'Pending';--> statement-breakpoint
 CREATE INDEX "transfers_due_at_index" ON "transfers" USING btree ("due_at") WHERE "transfers"."status" = 'Pending';

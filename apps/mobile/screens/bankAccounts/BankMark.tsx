@@ -8,10 +8,10 @@ import { colors, radius } from '@/theme';
 /** A bank's initials on a tile, in place of its trademark. The name belongs beside it. */
 export function BankMark({ bankCode }: { bankCode: string }): ReactElement {
   const name = bankName(bankCode, useLanguage());
-  const initials = /^[a-zA-Z][A-Z]+/.exec(name)?.[0] ?? name.slice(0, 2);
+  const initials = /^[a-zA-Z][A-Z]+/.exec(name)?.[0] ?? name.charAt(0);
   return (
     <View aria-hidden style={styles.tile}>
-      <Text variant="tag" color="deep" allowFontScaling={false}>
+      <Text variant="label" color="deep" allowFontScaling={false}>
         {initials}
       </Text>
     </View>

@@ -11,7 +11,7 @@ interface AccountRow {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  value: ReactNode;
+  children: ReactNode;
 }
 
 /** What a list row or a choice row shows of an account. */
@@ -23,7 +23,7 @@ export function useAccountRow(): (account: BankAccount) => AccountRow {
     leading: <BankMark bankCode={account.bankCode} />,
     title: account.nickname ?? bankName(account.bankCode, language),
     subtitle: account.nickname ? nameOf(account) : account.maskedNumber,
-    value: account.verified ? (
+    children: account.verified ? (
       account.isDefault && <StatusBadge tone="info" label={t('bankAccounts.default')} />
     ) : (
       <StatusBadge tone="danger" label={t('bankAccounts.closed')} />

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, DetailRows, Divider, Screen, Section, Text } from '@/components';
 import type { MoneyAction } from '@/hooks/useMoneyAction';
+import { AccountPicker } from '@/screens/bankAccounts/AccountPicker';
+import type { AccountChoice } from '@/screens/bankAccounts/useAccountChoice';
 import { useAccountName } from '@/screens/bankAccounts/useAccountName';
 import { MoneyButton } from '@/screens/confirmation/MoneyButton';
 import { PolicyLink, PolicyPoints } from './Policy';
@@ -13,6 +15,7 @@ interface TopUpReviewProps {
   faceAmount: number;
   discountRate: number;
   account: BankAccount;
+  choice: AccountChoice;
   action: MoneyAction<'POST /top-ups'>;
   onBack: () => void;
 }
@@ -21,6 +24,7 @@ export function TopUpReview({
   faceAmount,
   discountRate,
   account,
+  choice,
   action,
   onBack,
 }: TopUpReviewProps): ReactElement {
@@ -54,10 +58,9 @@ export function TopUpReview({
       <Text variant="heading" heading={2}>
         {t('topUps.review.heading', { amount: faceAmount })}
       </Text>
+      <AccountPicker label={t('topUps.fromAccount')} choice={choice} />
       <Card>
-        <DetailRows
-          rows={[{ label: t('topUps.fromAccount'), value: accountName }, rows.face, rows.discount]}
-        />
+        <DetailRows rows={[rows.face, rows.discount]} />
         <Divider />
         <DetailRows rows={[rows.charge]} />
       </Card>

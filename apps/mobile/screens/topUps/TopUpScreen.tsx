@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { checkTopUpAmount } from '@voucher/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { setTopUp } from '@/api/topUps';
 import { walletQuery } from '@/api/wallet';
 import type { ScreenProps } from '@/app/routes';
@@ -15,10 +16,14 @@ import { TopUpAmount } from './TopUpAmount';
 import { TopUpResult } from './TopUpResult';
 import { TopUpReview } from './TopUpReview';
 
+/** On a shorter screen the keypad needs the account's place. The review step shows it anyway. */
+const ROOMY_HEIGHT = 780;
+
 /** Three steps that share the amount and the account: enter, review, result. */
 export function TopUpScreen({ navigation }: ScreenProps<'TopUp'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const query = useQuery(walletQuery);
   const choice = useAccountChoice();
   const [faceAmount, setFaceAmount] = useState(0);
@@ -49,19 +54,21 @@ export function TopUpScreen({ navigation }: ScreenProps<'TopUp'>): ReactElement 
         faceAmount={faceAmount}
         discountRate={wallet.discountRate}
         account={choice.account}
+        choice={choice}
         action={action}
         onBack={() => setReviewing(false)}
       />
     );
 
+  const needsAccount = choice.query.data !== undefined && !choice.account;
   const isValid = wallet?.fdsHold === false && !checkTopUpAmount(faceAmount, wallet.monthTopUp);
   return (
     <Screen
       title={t('topUps.title')}
       footer={
         <Button
-          label={t(choice.query.data?.length === 0 ? 'topUps.enter.addAccount' : 'common.next')}
-          disabled={!isValid || (!choice.account && choice.query.data?.length !== 0)}
+          label={t(needsAccount ? 'topUps.enter.addAccount' : 'common.next')}
+          disabled={!isValid || !choice.query.data}
           disabledReason={isOnline ? null : t('common.offline.moneyDisabled')}
           onPress={choice.account ? () => setReviewing(true) : choice.add}
         />
@@ -71,7 +78,9 @@ export function TopUpScreen({ navigation }: ScreenProps<'TopUp'>): ReactElement 
         {(loaded) => (
           <>
             {loaded.fdsHold && <Banner tone="warning" body={t('common.refusals.UNDER_REVIEW')} />}
-            <AccountPicker label={t('topUps.fromAccount')} choice={choice} />
+            {(isRoomy || choice.query.isError) && (
+              <AccountPicker label={t('topUps.fromAccount')} choice={choice} />
+            )}
             <TopUpAmount wallet={loaded} value={faceAmount} onChange={setFaceAmount} />
           </>
         )}

@@ -1,6 +1,7 @@
 import type { BankAccount } from '@voucher/core/api';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queries } from '../platform/database';
+import type { Lookup } from '../platform/lookups';
 import type { Books } from '../platform/operation';
 import { refuse } from '../platform/refused';
 import { onWire } from '../platform/wire';
@@ -13,6 +14,18 @@ export const accountLabel = {
   id: bankAccounts.id,
   bankCode: bankAccounts.bankCode,
   maskedNumber: bankAccounts.maskedNumber,
+};
+
+type AccountState = Pick<AccountRow, 'id' | 'closedAt' | 'deletedAt'>;
+
+/** Every account that a user has had, for the paths that a rush of top-ups runs through. */
+export const accountsEver: Lookup<
+  AccountState & Pick<AccountRow, 'bankCode' | 'encryptedNumber' | 'createdAt'>
+> = {
+  name: 'accounts ever',
+  text: `select user_id as key, id, bank_code "bankCode", encrypted_number "encryptedNumber",
+           created_at "createdAt", closed_at "closedAt", deleted_at "deletedAt"
+         from bank_accounts where user_id = any($1::uuid[])`,
 };
 
 /** Those that are not deleted, oldest first. The user's wallet lock guards them. */
@@ -28,11 +41,20 @@ export function isUsable(account: Pick<AccountRow, 'closedAt' | 'deletedAt'>): b
   return !account.closedAt && !account.deletedAt;
 }
 
-export function ownAccount(accounts: readonly AccountRow[], id: string): AccountRow {
-  return accounts.find((account) => account.id === id) ?? refuse('ACCOUNT_NOT_FOUND');
+export function ownAccount<Account extends AccountState>(
+  accounts: readonly Account[],
+  id: string,
+): Account {
+  return (
+    accounts.find((account) => account.id === id && !account.deletedAt) ??
+    refuse('ACCOUNT_NOT_FOUND')
+  );
 }
 
-export function usableAccount(accounts: readonly AccountRow[], id: string): AccountRow {
+export function usableAccount<Account extends AccountState>(
+  accounts: readonly Account[],
+  id: string,
+): Account {
   const account = ownAccount(accounts, id);
   return isUsable(account) ? account : refuse('ACCOUNT_CLOSED');
 }

@@ -7,26 +7,29 @@ import {
   screenedSince,
 } from '@voucher/core';
 import type { ParsedInput } from '@voucher/core/api';
-import { eq, max } from 'drizzle-orm';
-import { loadAccounts, usableAccount } from '../bank-accounts/records';
-import { bankAccounts } from '../bank-accounts/tables';
+import { accountsEver, usableAccount } from '../bank-accounts/records';
 import { runMoneyCall } from '../confirmation/money-call';
 import { checkNotUnderReview, holdForReview } from '../fraud/hold';
 import type { Context } from '../platform/context';
 import type { KeyedResult } from '../platform/idempotency';
 import { newId } from '../platform/ids';
+import type { Lookup } from '../platform/lookups';
 import type { Books } from '../platform/operation';
 import { ensure } from '../platform/refused';
-import { readSettings } from '../platform/settings';
 import type { Caller } from '../sign-in/guard';
 import { orderTransfer, type Sender, type Transfer } from '../transfers/order';
 import { alertAbout } from './conclude';
-import { monthTopUp } from './monthly-total';
+import { loadMonthTopUp } from './monthly-total';
 import type { TopUpRow } from './records';
 import { topUps } from './tables';
 
 /** A committed call on a top-up, with the transfer that its request is to deliver. */
 export type Ordered = KeyedResult<{ id: string; transfer: Transfer | null }>;
+
+const discountRate: Lookup<{ discountRateBps: number }> = {
+  name: 'discount rate',
+  text: `select asked as key, (select discount_rate_bps from settings where "only") "discountRateBps" from unnest($1::text[]) asked`,
+};
 
 export function orderCharge(
   books: Books,
@@ -49,18 +52,14 @@ export function buyTopUp(
   const { accountId, faceAmount } = body;
   return runMoneyCall(context, caller, body, {
     lane: 'topUps',
-    load: ({ db, now }) =>
+    load: (reader) =>
       Promise.all([
-        loadAccounts(db, userId),
-        monthTopUp(db, userId, now),
-        readSettings(db),
-        // Deleted accounts count too, or deleting one would get round the fraud rule.
-        db
-          .select({ addedAt: max(bankAccounts.createdAt) })
-          .from(bankAccounts)
-          .where(eq(bankAccounts.userId, userId)),
+        reader.find(accountsEver, userId),
+        loadMonthTopUp(reader, userId),
+        reader.find(discountRate, 'now'),
       ]),
-    decide(books, [accounts, monthTotal, { discountRateBps }, [newest]]) {
+    decide(books, [accounts, monthTotal, [setting]]) {
+      const { discountRateBps } = setting!;
       const wallet = books.wallet(userId);
       const chargedAmount = chargeFor(faceAmount, discountRateBps);
       ensure(
@@ -70,9 +69,11 @@ export function buyTopUp(
       );
       usableAccount(accounts, accountId);
 
+      // Deleted accounts count too, or deleting one would get round the fraud rule.
+      const since = screenedSince(books.now, NEW_ACCOUNT_MS, wallet.reviewedAt);
       const rule = screenTopUp(
         faceAmount,
-        newest!.addedAt! > screenedSince(books.now, NEW_ACCOUNT_MS, wallet.reviewedAt),
+        accounts.some(({ createdAt }) => createdAt > since),
       );
       const topUp: TopUpRow = {
         id: newId(),

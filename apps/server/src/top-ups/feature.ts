@@ -30,7 +30,7 @@ export const topUpsFeature: Feature = {
     serve('GET /top-ups/:id', ({ caller, params }) => readTopUp(context, caller.userId, params.id));
 
     serve('GET /top-ups/:id/uses', async ({ caller, params, query }) => {
-      const { topUp } = await loadTopUp(context.db, caller.userId, params.id);
+      const { topUp } = await loadTopUp(context, caller.userId, params.id);
       return readUses(context.db, topUp.id, query.cursor);
     });
   },

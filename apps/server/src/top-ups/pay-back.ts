@@ -8,7 +8,7 @@ import { ensure, refuse } from '../platform/refused';
 import type { Call } from '../platform/serve';
 import { startPayout } from '../transfers/payouts';
 import type { Ordered } from './buy';
-import { loadTopUp, updateTopUp } from './records';
+import { loadTopUp, updateTopUp, type StoredTopUp } from './records';
 
 const KINDS = {
   cancel: { status: 'Cancelled', movement: 'cancelTopUp', notOpen: 'CANCEL_NOT_ALLOWED' },
@@ -19,7 +19,7 @@ type PayBackCall = ParsedInput<'POST /top-ups/:id/refund'> &
   Pick<Call<'POST /top-ups/:id/refund'>, 'caller'>;
 
 function destinationOf(
-  source: AccountRow,
+  source: StoredTopUp['account'],
   accounts: AccountRow[],
   pickedId: string | undefined,
 ): string {
@@ -39,7 +39,7 @@ export function payBack(
   return runMoneyCall(context, caller, body, {
     lane: 'topUps',
     target: [kind, id],
-    load: ({ db }) => Promise.all([loadTopUp(db, userId, id), loadAccounts(db, userId)]),
+    load: (reader) => Promise.all([loadTopUp(reader, userId, id), loadAccounts(reader.db, userId)]),
     decide(books, [{ topUp, account, lot }, accounts]) {
       const action = lot && openAction(lot, topUp.discountRateBps, books.now);
       if (!lot || action?.kind !== kind) refuse(notOpen);

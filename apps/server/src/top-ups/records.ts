@@ -7,54 +7,84 @@ import {
   type Lot,
 } from '@voucher/core';
 import type { TopUp } from '@voucher/core/api';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isUsable, type AccountRow } from '../bank-accounts/records';
-import { bankAccounts } from '../bank-accounts/tables';
 import { loadLots } from '../ledger/reads';
-import { lots } from '../ledger/tables';
+import type { BulkWrite } from '../platform/changes';
 import type { Context } from '../platform/context';
-import type { Queries } from '../platform/database';
-import type { Books } from '../platform/operation';
+import type { Lookup } from '../platform/lookups';
+import type { Books, Reader } from '../platform/operation';
 import { found } from '../platform/refused';
 import { onWire } from '../platform/wire';
 import { readPayouts } from '../transfers/payouts';
 import { payouts } from '../transfers/tables';
-import { topUps } from './tables';
+import type { topUps } from './tables';
 
 export type TopUpRow = typeof topUps.$inferSelect;
 
+type TopUpChange = Pick<TopUpRow, 'status'> &
+  Partial<Pick<TopUpRow, 'failureReason' | 'completedAt'>>;
+type AccountFacts = Pick<AccountRow, 'bankCode' | 'maskedNumber' | 'closedAt' | 'deletedAt'>;
+
 export interface StoredTopUp {
   topUp: TopUpRow;
-  account: AccountRow;
+  account: AccountFacts & { id: string };
   /** Null until the bank has paid. */
   lot: Lot | null;
 }
 
-export async function loadTopUp(db: Queries, userId: string, id: string): Promise<StoredTopUp> {
-  const [stored] = await db
-    .select({ topUp: topUps, account: bankAccounts, lot: lots })
-    .from(topUps)
-    .innerJoin(bankAccounts, eq(bankAccounts.id, topUps.accountId))
-    .leftJoin(lots, eq(lots.id, topUps.id))
-    .where(and(eq(topUps.id, id), eq(topUps.userId, userId)));
-  return found(stored);
+const storedTopUps: Lookup<
+  TopUpRow & AccountFacts & Pick<Lot, 'used' | 'reserved' | 'refunded'> & { key: string }
+> = {
+  name: 'top-ups',
+  text: `select t.id as key, t.id, t.user_id "userId", account_id "accountId", face_amount "faceAmount",
+           discount_rate_bps "discountRateBps", charged_amount "chargedAmount", status,
+           failure_reason "failureReason", t.created_at "createdAt", completed_at "completedAt",
+           bank_code "bankCode", masked_number "maskedNumber", closed_at "closedAt", deleted_at "deletedAt",
+           used, reserved, refunded
+         from top_ups t join bank_accounts a on a.id = account_id left join lots on lots.id = t.id
+         where t.id = any($1::uuid[])`,
+};
+
+export async function loadTopUp(
+  { find }: Pick<Reader, 'find'>,
+  userId: string,
+  id: string,
+): Promise<StoredTopUp> {
+  const row = found((await find(storedTopUps, id)).find((each) => each.userId === userId));
+  const { key, bankCode, maskedNumber, closedAt, deletedAt, used, reserved, refunded, ...topUp } =
+    row;
+  const { accountId, faceAmount: face, completedAt: createdAt } = topUp;
+  return {
+    topUp,
+    account: { id: accountId, bankCode, maskedNumber, closedAt, deletedAt },
+    lot: createdAt && { id, kind: 'topUp', face, used, reserved, refunded, createdAt },
+  };
 }
 
-export function updateTopUp(books: Books, id: string, change: Partial<TopUpRow>): void {
-  books.write((db) => db.update(topUps).set(change).where(eq(topUps.id, id)));
+const updateTopUps: BulkWrite<TopUpChange & { id: string }> = {
+  name: 'update top-ups',
+  text: `update top_ups set status = given.status, failure_reason = given."failureReason",
+           completed_at = coalesce(given."completedAt", completed_at)
+         from json_to_recordset($1) as given(id uuid, status text, "failureReason" text, "completedAt" timestamptz)
+         where top_ups.id = given.id`,
+};
+
+export function updateTopUp(books: Books, id: string, change: TopUpChange): void {
+  books.writeBulk(updateTopUps, { id, ...change });
 }
 
 export async function readTopUp(context: Context, userId: string, id: string): Promise<TopUp> {
   const { db, clock } = context;
   const [{ topUp, account, lot }, walletLots] = await Promise.all([
-    loadTopUp(db, userId, id),
+    loadTopUp(context, userId, id),
     loadLots(context, userId),
   ]);
   const { discountRateBps, ...fields } = onWire(topUp);
   const action = lot && openAction(lot, discountRateBps, clock.now());
   return {
     ...fields,
-    // Picked by hand: a held top-up goes out inside a refusal, where no schema drops the secrets.
+    // Picked by hand: a pending or held top-up goes out where no schema drops other fields.
     account: { id: account.id, bankCode: account.bankCode, maskedNumber: account.maskedNumber },
     discountRate: bpsToFraction(discountRateBps),
     usedAmount: lot?.used ?? 0,

@@ -1,10 +1,11 @@
 import { MINUTE_MS, SECOND_MS, later } from '@voucher/core';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { updateAccount } from '../bank-accounts/records';
-import { bankAccounts } from '../bank-accounts/tables';
+import { accountsEver, updateAccount } from '../bank-accounts/records';
 import type { BankReply, TransferRefusal } from '../gateways/bank';
+import type { BulkWrite } from '../platform/changes';
 import type { Context } from '../platform/context';
 import type { Job } from '../platform/jobs';
+import type { Lookup } from '../platform/lookups';
 import { concludeTopUp } from '../top-ups/conclude';
 import { loadTopUp } from '../top-ups/records';
 import { LEASE_MS, type Transfer } from './order';
@@ -13,6 +14,17 @@ import { transfers } from './tables';
 
 const CHUNK = 100;
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
+
+const statuses: Lookup<Pick<Transfer, 'status'>> = {
+  name: 'transfer statuses',
+  text: 'select id as key, status from transfers where id = any($1::text[])',
+};
+
+const endTransfers: BulkWrite<Pick<Transfer, 'id' | 'status' | 'refusal'>> = {
+  name: 'end transfers',
+  text: `update transfers set status = given.status, refusal = given.refusal
+         from json_to_recordset($1) as given(id text, status text, refusal text) where transfers.id = given.id`,
+};
 
 /** After a first attempt it asks before it sends, and only ever sends the same id. */
 async function askBank(
@@ -24,10 +36,8 @@ async function askBank(
     const known = await context.bank('inquiry', { transferId });
     if (known?.outcome !== 'notFound') return known;
   }
-  const [account] = await context.db
-    .select()
-    .from(bankAccounts)
-    .where(eq(bankAccounts.id, transfer.accountId));
+  const accounts = await context.find(accountsEver, transfer.userId);
+  const account = accounts.find(({ id }) => id === transfer.accountId);
   const accountNumber = context.keys.decrypt(account!.encryptedNumber);
   return context.bank('transfer', {
     transferId,
@@ -47,21 +57,16 @@ function recordOutcome(
   return runner.run({
     lane: 'transfers',
     wallets: [userId],
-    load: ({ db }) =>
+    load: (reader) =>
       Promise.all([
-        db.select({ status: transfers.status }).from(transfers).where(eq(transfers.id, id)),
+        reader.find(statuses, id),
         transfer.direction === 'withdraw'
-          ? loadTopUp(db, userId, recordId)
-          : loadPayout(db, userId, recordId),
+          ? loadTopUp(reader, userId, recordId)
+          : loadPayout(reader.db, userId, recordId),
       ]),
     decide(books, [[stored], record]) {
       if (stored!.status !== 'Pending') return;
-      books.write((db) =>
-        db
-          .update(transfers)
-          .set({ status: refusal ? 'Refused' : 'Done', refusal })
-          .where(eq(transfers.id, id)),
-      );
+      books.writeBulk(endTransfers, { id, status: refusal ? 'Refused' : 'Done', refusal });
       if (refusal === 'closedAccount')
         updateAccount(books, transfer.accountId, { closedAt: books.now });
       if ('topUp' in record) concludeTopUp(books, record.topUp, refusal);
