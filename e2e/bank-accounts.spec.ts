@@ -64,7 +64,7 @@ test.describe('in English, on a narrow phone', () => {
     await expect(page.getByRole('button', { name: /Groceries.*Default/ })).toBeVisible();
 
     await page.goto('/top-up');
-    await tap('Add ₩50,000');
+    await tap('+50,000');
     await screenshot(page, 'top-up-amount-en');
     await tap('Next');
     await expect(page.getByRole('button', { name: /Shinhan Bank \*+7890/ })).toBeVisible();
