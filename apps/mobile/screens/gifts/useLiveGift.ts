@@ -3,6 +3,9 @@ import type { Gift } from '@voucher/core/api';
 import { giftQueries } from '@/api/gifts';
 import { usePolling } from '@/hooks/usePolling';
 
+const isFinished = (gift?: Gift): boolean =>
+  gift?.status === 'Claimed' || gift?.status === 'Returned';
+
 /** Follows a gift until it is claimed or returned. */
 export function useLiveGift(id: string, known?: Gift): UseQueryResult<Gift> {
   const { refetchInterval, subscribed } = usePolling();
@@ -10,7 +13,6 @@ export function useLiveGift(id: string, known?: Gift): UseQueryResult<Gift> {
     ...giftQueries.one(id),
     initialData: known,
     subscribed,
-    refetchInterval: ({ state: { data } }) =>
-      data && data.status !== 'Claimed' && data.status !== 'Returned' ? refetchInterval : false,
+    refetchInterval: (query) => !isFinished(query.state.data) && refetchInterval(query),
   });
 }
