@@ -43,7 +43,7 @@ function HeldAction({ hold }: { hold: Hold }): ReactNode {
           [t('common.amount'), format.won(action.amount)],
           [t('fraud.counterparty'), action.counterparty],
           [t('common.status'), <RecordStatus key="status" status={action.status} />],
-          [t('common.phone'), format.phone(user.phone)],
+          [t('fraud.userPhone'), format.phone(user.phone)],
           [t('fraud.joined'), format.date(user.createdAt)],
           [t('fraud.balance'), format.won(user.balance)],
         ]}
