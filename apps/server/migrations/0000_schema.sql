@@ -17,8 +17,18 @@ CREATE TABLE "holds" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"rule" text NOT NULL,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"decision" text,
+	"operator_name" text,
+	"note" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"reviewed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "gift_texts" (
+	"gift_id" uuid PRIMARY KEY NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "gifts" (
@@ -33,9 +43,12 @@ CREATE TABLE "gifts" (
 	"amount" bigint NOT NULL,
 	"message" text NOT NULL,
 	"status" text NOT NULL,
+	"return_reason" text,
+	"dismissed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"claimed_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
 	CONSTRAINT "gifts_one_sender" CHECK (("gifts"."sender_id" is null) <> ("gifts"."company_id" is null))
 );
 --> statement-breakpoint
@@ -322,9 +335,11 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_account_id_bank_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bank_accounts_user_id_created_at_index" ON "bank_accounts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_accounts_user_id_bank_code_number_fingerprint_index" ON "bank_accounts" USING btree ("user_id","bank_code","number_fingerprint") WHERE "bank_accounts"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "holds_created_at_id_index" ON "holds" USING btree ("created_at","id") WHERE "holds"."reviewed_at" is null;--> statement-breakpoint
+CREATE INDEX "holds_state_created_at_id_index" ON "holds" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "gift_texts_due_at_index" ON "gift_texts" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "gifts_sender_id_created_at_id_index" ON "gifts" USING btree ("sender_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "gifts_recipient_user_id_claimed_at_id_index" ON "gifts" USING btree ("recipient_user_id","claimed_at","id");--> statement-breakpoint
+CREATE INDEX "gifts_company_id_index" ON "gifts" USING btree ("company_id") WHERE "gifts"."company_id" is not null;--> statement-breakpoint
 CREATE INDEX "gifts_recipient_phone_index" ON "gifts" USING btree ("recipient_phone") WHERE "gifts"."status" = 'Sent';--> statement-breakpoint
 CREATE INDEX "gifts_expires_at_index" ON "gifts" USING btree ("expires_at") WHERE "gifts"."status" = 'Sent';--> statement-breakpoint
 CREATE INDEX "entries_lot_id_index" ON "entries" USING btree ("lot_id") WHERE "entries"."lot_id" is not null;--> statement-breakpoint
