@@ -1,4 +1,6 @@
+import { romanize } from 'es-hangul';
 import { DAY_MS, dayPeriod, koreanDay, later } from './korean-time';
+import type { Language } from './languages';
 import { shareRoundedDown } from './money';
 import { MAX_PERCENT_OFF, type Benefit } from './promotions';
 import type { Refusal } from './refusal';
@@ -9,7 +11,12 @@ export const PROVINCES = [
   '서울', '부산', '대구', '인천', '광주', '대전', '울산', '세종', '경기',
   '강원', '충북', '충남', '전북', '전남', '경북', '경남', '제주',
 ] as const;
-export type Province = (typeof PROVINCES)[number];
+
+export function provinceName(province: string, language: Language): string {
+  return language === 'ko'
+    ? province
+    : romanize(province).replace(/^./, (first) => first.toUpperCase());
+}
 
 export const MAX_LICENCE_BYTES = 10 * 1024 * 1024;
 /** The kinds of file that an operator's browser can show. */
@@ -102,4 +109,12 @@ export function splitSettlement(
 ): { fees: number; netPaid: number } {
   const fees = shareRoundedDown(grossSales, feeRateBps);
   return { fees, netPaid: grossSales - fees };
+}
+
+export function fullAddress(place: {
+  province: string;
+  district: string;
+  address: string;
+}): string {
+  return `${place.province} ${place.district} ${place.address}`;
 }

@@ -1,3 +1,6 @@
 import type { ConsolePage } from '../shell/page';
+import { SettlementsPage } from './SettlementsPage';
 
-export const pages: ConsolePage[] = [];
+export const pages: ConsolePage[] = [
+  { path: 'settlements', component: SettlementsPage, menu: 'settlements.title' },
+];

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const merchant: Translation<typeof korean> = {
   mode: {
-    merchant: 'Merchant Mode',
+    title: 'Merchant Mode',
     personal: 'Personal Mode',
     toMerchant: 'Switch to Merchant Mode',
     toPersonal: 'Switch to Personal Mode',
@@ -74,6 +74,7 @@ export const merchant: Translation<typeof korean> = {
     missing: 'Attach your business licence.',
   },
   problems: {
+    some: 'Check the fields marked in red.',
     required: 'Fill this in.',
     choose: 'Choose one.',
     tooLong: 'Use at most {{max}} characters.',
@@ -94,14 +95,12 @@ export const merchant: Translation<typeof korean> = {
     withDiscount: '{{price, won}} less {{discount, won}} promotion',
   },
   qr: {
-    label: 'Store QR of {{name}}',
+    label: 'Store QR of {{name}}, merchant code {{code}}',
     code: 'Merchant code',
     hint: 'Customers scan the QR or type the code.',
     save: 'Save or share QR',
   },
   sales: {
-    today: "Today's sales",
-    title: 'Sales',
     empty: 'No sales yet',
     emptyBody: 'Put your store QR where customers can see it.',
     channels: { QR: 'QR payment', Card: 'Card payment', Online: 'Online payment' },
@@ -138,7 +137,6 @@ export const merchant: Translation<typeof korean> = {
     sales_one: '1 payment settled',
   },
   employees: {
-    title: 'Employees',
     intro: "Staff see only the store QR and today's sales.",
     phone: 'Mobile number',
     invite: 'Invite',

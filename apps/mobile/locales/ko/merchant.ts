@@ -3,7 +3,7 @@ import type { RefusalTexts } from '../types';
 
 export const merchant = {
   mode: {
-    merchant: '가맹점 모드',
+    title: '가맹점 모드',
     personal: '개인 모드',
     toMerchant: '가맹점 모드로 전환',
     toPersonal: '개인 모드로 전환',
@@ -69,6 +69,7 @@ export const merchant = {
     missing: '사업자등록증을 첨부해 주세요.',
   },
   problems: {
+    some: '빨간색으로 표시된 칸을 확인해 주세요.',
     required: '이 칸을 입력해 주세요.',
     choose: '하나를 골라 주세요.',
     tooLong: '{{max}}자까지 쓸 수 있어요.',
@@ -88,14 +89,12 @@ export const merchant = {
     withDiscount: '{{price, won}}에서 {{discount, won}} 할인',
   },
   qr: {
-    label: '{{name}} 매장 QR',
+    label: '{{name}} 매장 QR, 가맹점 번호 {{code}}',
     code: '가맹점 번호',
     hint: '손님이 QR을 찍거나 번호를 입력해 결제해요.',
     save: 'QR 저장·공유',
   },
   sales: {
-    today: '오늘 매출 내역',
-    title: '매출 내역',
     empty: '아직 매출이 없어요',
     emptyBody: '손님이 잘 보는 곳에 매장 QR을 붙여 두세요.',
     channels: { QR: 'QR 결제', Card: '카드 결제', Online: '온라인 결제' },
@@ -131,7 +130,6 @@ export const merchant = {
     sales: '정산한 결제 {{count}}건',
   },
   employees: {
-    title: '직원 관리',
     intro: '직원은 매장 QR과 오늘 매출만 볼 수 있어요.',
     phone: '직원 휴대폰 번호',
     invite: '직원 초대',

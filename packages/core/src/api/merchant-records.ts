@@ -78,6 +78,7 @@ export const todaysSales = z.object({
   day,
   total: z.int().describe('Cancelled payments are left out'),
   count: z.int(),
-  latest: z.array(sale).describe('Newest first'),
+  latest: sale.nullable(),
+  latestIsNew: z.boolean().describe("Approved within the last minute, by the server's clock"),
 });
 export type TodaysSales = z.infer<typeof todaysSales>;

@@ -76,15 +76,18 @@ export const merchantApplication = position.safeExtend({
 });
 export type MerchantApplication = z.infer<typeof merchantApplication>;
 
-const anyInstant = z.iso.datetime({ offset: true });
-
 const newPromotion = z
   .object({
     title: line(LIMITS.promotionTitle),
     benefitType: z.enum(BENEFIT_TYPES),
     value: z.int(),
-    startsAt: anyInstant.optional().describe('Now, if left out or past'),
-    endsAt: anyInstant,
+    days: z
+      .int()
+      .min(1)
+      .max(366)
+      .describe(
+        'It starts now, and ends at the Korean midnight after this many days, today being the first',
+      ),
   })
   .refine(isValidBenefit, {
     path: ['value'],
@@ -125,7 +128,7 @@ export const merchantRoutes = {
     reply: merchant,
   },
   'GET /me/merchants/:id/today': {
-    summary: "Today's total and latest sales",
+    summary: "Today's total and latest sale",
     ...ofMerchant,
     reply: todaysSales,
   },

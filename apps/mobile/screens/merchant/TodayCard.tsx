@@ -1,0 +1,71 @@
+import type { Sale, TodaysSales } from '@voucher/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, DetailRows, Text } from '@/components';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormat } from '@/hooks/useFormat';
+import { colors, radius, space, tones } from '@/theme';
+
+export function TodayCard({ today }: { today: TodaysSales }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      {today.latest ? (
+        <LatestSale sale={today.latest} isNew={today.latestIsNew} />
+      ) : (
+        <Text color="secondary">{t('merchant.today.waiting')}</Text>
+      )}
+      <DetailRows
+        rows={[
+          {
+            label: `${t('merchant.today.title')} · ${t('merchant.today.count', { count: today.count })}`,
+            value: format.won(today.total),
+            strong: true,
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+/** Large enough to read across a stall, and green only while new, so an old payment cannot pass for this one. */
+function LatestSale({ sale, isNew }: { sale: Sale; isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCancelled = sale.status === 'Cancelled';
+  const state = isCancelled ? 'lastCancelled' : isNew ? 'justPaid' : 'lastPaid';
+  const { tint, text } = tones[state === 'justPaid' ? 'success' : 'neutral'];
+  useAnnouncement(
+    state === 'justPaid' ? t('merchant.today.newSale', { amount: sale.amount }) : null,
+  );
+
+  return (
+    <View role="status" style={[styles.sale, { backgroundColor: colors[tint] }]}>
+      <Text
+        variant="label"
+        color={text}
+        center
+      >{`${t(`merchant.today.${state}`)} · ${format.time(sale.approvedAt)}`}</Text>
+      <Text
+        variant="giant"
+        color={isCancelled ? 'faint' : 'text'}
+        center
+        style={isCancelled && styles.struck}
+      >
+        {format.won(sale.amount)}
+      </Text>
+      {sale.promoDiscount > 0 && (
+        <Text color={text} center>
+          {t('merchant.today.withDiscount', { price: sale.price, discount: sale.promoDiscount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sale: { paddingVertical: space.md, paddingHorizontal: space.xs, borderRadius: radius.row },
+  struck: { textDecorationLine: 'line-through' },
+});
