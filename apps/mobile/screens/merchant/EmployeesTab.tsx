@@ -15,7 +15,7 @@ export function EmployeesTab({ id }: { id: string }): ReactElement {
   const employees = useMerchantQuery('GET /me/merchants/:id/employees', id);
   const form = useFields({ phone: '' }, ({ phone }) => {
     const { problem } = readPhone(phone);
-    return { phone: problem && t(`signIn.phoneProblems.${problem}`) };
+    return { phone: problem && t(`signIn.phone.problems.${problem}`) };
   });
   const invitation = useMerchantChange(
     () => call('POST /me/merchants/:id/employees', { params: { id }, body: form.values }),
