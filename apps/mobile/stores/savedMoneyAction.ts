@@ -2,7 +2,7 @@ import type { RouteName } from '@voucher/core/api';
 import { secureStorage } from '@/services/secureStorage';
 import type { Summary } from './authPrompt';
 
-export type ResultScreen = 'PaymentDetail' | 'TopUpDetail' | 'GiftDetail' | 'Cards';
+export type ResultScreen = 'PaymentDetail' | 'TopUpDetail' | 'GiftDetail' | 'SaleDetail' | 'Cards';
 
 /** A money call without its key or confirmation. */
 export interface MoneyRequest {

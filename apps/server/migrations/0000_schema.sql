@@ -355,6 +355,15 @@ CREATE INDEX "merchants_name_prefix_index" ON "merchants" USING btree ("name" te
 CREATE UNIQUE INDEX "merchants_biz_reg_no_index" ON "merchants" USING btree ("biz_reg_no") WHERE "merchants"."status" <> 'Rejected';--> statement-breakpoint
 CREATE INDEX "merchants_province_district_name_id_index" ON "merchants" USING btree ("province","district","name","id") WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
 CREATE INDEX "merchants_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved';--> statement-breakpoint
+CREATE INDEX "merchants_produce_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'produce';--> statement-breakpoint
+CREATE INDEX "merchants_meat_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'meat';--> statement-breakpoint
+CREATE INDEX "merchants_seafood_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'seafood';--> statement-breakpoint
+CREATE INDEX "merchants_restaurant_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'restaurant';--> statement-breakpoint
+CREATE INDEX "merchants_cafe_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'cafe';--> statement-breakpoint
+CREATE INDEX "merchants_grocery_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'grocery';--> statement-breakpoint
+CREATE INDEX "merchants_clothing_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'clothing';--> statement-breakpoint
+CREATE INDEX "merchants_household_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'household';--> statement-breakpoint
+CREATE INDEX "merchants_other_position_index" ON "merchants" USING gist (point("lng" * 0.81, "lat")) WHERE "merchants"."status" = 'Approved' and "merchants"."category" = 'other';--> statement-breakpoint
 CREATE INDEX "promotions_merchant_id_ends_at_index" ON "promotions" USING btree ("merchant_id","ends_at");--> statement-breakpoint
 CREATE INDEX "announcements_created_at_id_index" ON "announcements" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

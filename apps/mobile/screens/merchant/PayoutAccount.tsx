@@ -26,7 +26,7 @@ export function PayoutAccount({ id }: { id: string }): ReactElement | null {
   const navigation = useNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const merchant = useMerchantQuery('GET /me/merchants/:id', id).data;
-  const accounts = useQuery(bankAccountsQuery).data?.items.filter(({ verified }) => verified);
+  const accounts = useQuery(bankAccountsQuery).data?.filter(({ verified }) => verified);
   const choice = useMerchantChange(
     (accountId: string) =>
       call('PUT /me/merchants/:id/payout-account', { params: { id }, body: { accountId } }),

@@ -32,7 +32,7 @@ export function useFields<Values extends Record<string, string>>(
     isValid,
     isChanged: Object.keys(values).some((name) => values[name] !== initial[name]),
     field: (name) => ({
-      value: values[name],
+      value: values[name]!,
       error: isChecked ? (problems[name] ?? null) : null,
       onChangeText: (text) => setValues((before) => ({ ...before, [name]: text })),
     }),

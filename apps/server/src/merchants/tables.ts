@@ -1,4 +1,4 @@
-import type { Benefit, MerchantCategory } from '@voucher/core';
+import { MERCHANT_CATEGORIES, type Benefit, type MerchantCategory } from '@voucher/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -58,6 +58,12 @@ export const merchants = pgTable(
     index('merchants_position_index')
       .using('gist', sql`point(${t.lng} * 0.81, ${t.lat})`)
       .where(sql`${t.status} = 'Approved'`),
+    // A search for a rare category would otherwise pass every nearer shop.
+    ...MERCHANT_CATEGORIES.map((category) =>
+      index(`merchants_${category}_position_index`)
+        .using('gist', sql`point(${t.lng} * 0.81, ${t.lat})`)
+        .where(sql`${t.status} = 'Approved' and ${t.category} = '${sql.raw(category)}'`),
+    ),
   ],
 );
 
