@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { SITES } from '@voucher/sandbox/cli/sites';
 import { StartUpError } from '@voucher/server/production/start-up-error';
 import { ROOT, run } from './run';
 
@@ -10,11 +11,6 @@ const STAMPS = join(ROOT, '.cache/sites');
 const NOT_SOURCE = /^(node_modules|dist|android|ios|testing|\..*)$|\.test\.tsx?$|\.tsbuildinfo$/;
 const COMPRESSIBLE = /\.(html|js|css|json|svg|wasm|ttf|otf)$/;
 
-export const SITES = {
-  app: join(ROOT, 'apps/mobile/dist/web'),
-  console: join(ROOT, 'apps/console/dist'),
-  sandbox: join(ROOT, 'apps/sandbox/dist'),
-};
 const WORKSPACES = { app: 'apps/mobile', console: 'apps/console', sandbox: 'apps/sandbox' };
 type Site = keyof typeof SITES;
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Language } from '@voucher/core';
 import { signedInStorage } from '@voucher/sandbox/app-storage';
+import { SITES } from '@voucher/sandbox/cli/sites';
 import type { Device, User } from '@voucher/sandbox/client/index';
 import { createDatabase } from '@voucher/sandbox/testing/postgres';
 import { startWorld, type World } from '@voucher/sandbox/testing/world';
-import { SITES } from '../../scripts/sites';
 
 export { expect };
 export { newPhone, type User } from '@voucher/sandbox/client/index';

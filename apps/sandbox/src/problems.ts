@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { RefusedError } from './client/http';
 
 export function sendProblem(
   reply: FastifyReply,
@@ -23,6 +24,7 @@ export function answerError(
     const field = path.join('.') || 'body';
     return sendProblem(reply, 400, { code: 'INVALID_REQUEST', title: message, field });
   }
+  if (error instanceof RefusedError) return sendProblem(reply, error.problem.status, error.problem);
   const status = error.statusCode ?? 500;
   if (status >= 500) request.log.error(error);
   const code = status >= 500 ? 'SERVER_ERROR' : 'INVALID_REQUEST';

@@ -13,7 +13,7 @@ import { addDemoData } from './demo/add';
 import { startEmbeddedDatabase } from './embedded-database';
 import { guardLocalRoutes } from './local-only';
 import { startMall } from './mall';
-import { answerError } from './problems';
+import { answerError, sendProblem } from './problems';
 import { startPush } from './push';
 import type { ReceivedSms } from './stand-ins/sms';
 import { startStandIns, type StandIns } from './stand-ins/start';
@@ -121,6 +121,12 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
   } as Sandbox;
 
   guardLocalRoutes(http, options.phoneHost);
+  // The demo data goes in through the same port, and the sandbox is not ready until it is in.
+  let isReady = false;
+  http.addHook('onRequest', async (request, reply) => {
+    if (!isReady && request.routeOptions.url === '/api/health')
+      return sendProblem(reply, 503, { code: 'UNAVAILABLE', title: 'The sandbox is starting.' });
+  });
   http.register(
     async (api) => {
       api.setErrorHandler(answerError);
@@ -139,6 +145,7 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
     for (const extension of extensions) await extension.joinDemo?.(sandbox);
   }
   if (options.backgroundJobs) jobs.start();
+  isReady = true;
   return sandbox;
 }
 

@@ -13,7 +13,7 @@ export interface Client extends Caller, Controls {
   transport: Transport;
   /** Passes the SMS code, and nothing more. */
   verifyPhone(phone: string, deviceSecret?: string): Promise<Device>;
-  signUp(person?: Partial<Person>): Promise<User>;
+  signUp(person?: Partial<Person>, deviceSecret?: string): Promise<User>;
   /** Signs a known user in, on a new device unless `deviceSecret` is given. */
   signIn(person: Person, deviceSecret?: string): Promise<User>;
 }
@@ -47,13 +47,11 @@ export function createClient({
     ...controls,
     transport,
     verifyPhone,
-    async signUp({
-      name = '홍길동',
-      phone = newPhone(),
-      birthDate = '1956-04-12',
-      password = '258014',
-    } = {}) {
-      const device = await verifyPhone(phone);
+    async signUp(
+      { name = '홍길동', phone = newPhone(), birthDate = '1956-04-12', password = '258014' } = {},
+      deviceSecret,
+    ) {
+      const device = await verifyPhone(phone, deviceSecret);
       await device.call('PUT /me/profile', { body: { name, birthDate } });
       const me = await device.call('PUT /me/password', {
         body: { password, deviceSecret: device.deviceSecret },

@@ -15,6 +15,7 @@ export interface ReceivedSms {
 export interface StandInSms {
   /** Newest first. */
   inbox(phone?: string): ReceivedSms[];
+  clear(): void;
   fault?: SmsFault;
   serve(route: ServeSigned): void;
 }
@@ -33,6 +34,7 @@ export function createStandInSms(onSms?: (sms: ReceivedSms) => void): StandInSms
   const sms: StandInSms = {
     inbox: (phone) =>
       [...messages.values()].filter((message) => !phone || message.phone === phone).reverse(),
+    clear: () => messages.clear(),
     serve: (route) =>
       route('send', smsProtocol.send, (message) => {
         const mode = takeFault(sms.fault)?.mode;
