@@ -30,7 +30,7 @@ async function applyAsMerchant(applicant: User): Promise<void> {
   };
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('licence', demoLicence(), 'licence.pdf');
-  await applicant.call('POST /me/merchants', { form });
+  await applicant.call('POST /merchant-applications', { form });
 }
 
 /** Leaves one top-up that can be refunded and one that can be cancelled. */
