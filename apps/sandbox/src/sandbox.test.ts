@@ -4,7 +4,7 @@ import { createServer, get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY_MS, readStoreQr } from '@voucher/core';
-import { migrate } from '@voucher/server';
+import { createLog, createServer as createProductServer, systemClock } from '@voucher/server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createClient } from './client';
 import { DEMO_OPERATOR, DEMO_PEOPLE } from './demo/people';
@@ -83,7 +83,7 @@ describe('on the embedded database, with demo data', () => {
   });
 
   test('prepared statements work again after the connection is replaced', async () => {
-    const { pool } = sandbox.context;
+    const pool = sandbox.context.db.$client;
     const statement = { name: 'again', text: 'select 1 as one' };
     await pool.query(statement);
     (await pool.connect()).release(true);
@@ -95,7 +95,10 @@ describe('on PostgreSQL', () => {
   test('a sandbox database refuses production mode', async () => {
     const sandbox = await startSandbox({ dataDir: root, databaseUrl: await createDatabase() });
     await sandbox.close();
-    await expect(migrate({ ...sandbox.config, mode: 'production' })).rejects.toThrow(/sandbox/);
+    const config = { ...sandbox.config, mode: 'production' };
+    await expect(
+      createProductServer({ config, clock: systemClock, log: createLog() }),
+    ).rejects.toThrow('This is a sandbox database');
   });
 
   test('a port in use is named, and the data is left unlocked', async () => {

@@ -1,8 +1,10 @@
 import { join } from 'node:path';
 import { SECOND_MS } from '@voucher/core';
-import { createLog, createServer, migrate } from '@voucher/server';
+import { createLog, createServer, migrate, type Server } from '@voucher/server';
 import type { Config } from '@voucher/server/platform/config';
 import { listen } from '@voucher/server/production/listen';
+import { endConnectionsWhenClosing } from '@voucher/server/production/shutdown';
+import { explainDatabaseError } from '@voucher/server/production/start-up-error';
 import { serveSites, type Sites } from '@voucher/server/static-sites/serve';
 import type { FastifyInstance } from 'fastify';
 import { startCardTerminal } from './card-terminal';
@@ -20,8 +22,6 @@ import { startStandIns, type StandIns } from './stand-ins/start';
 
 const EXTENSIONS = [startPush, startCardTerminal, startMall];
 const POOL_SIZE = 10;
-
-type Server = Awaited<ReturnType<typeof createServer>>;
 
 export interface SandboxOptions {
   dataDir: string;
@@ -99,8 +99,16 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
     trustedProxies: 0,
   };
   for (const extension of extensions) Object.assign(config, extension.config);
-  await migrate(config);
-  const server = await createServer({ config, clock, log });
+  await migrate(config).catch(explainDatabaseError);
+  const server = await createServer({
+    config,
+    clock,
+    log,
+    prepare(http) {
+      guardLocalRoutes(http, options.phoneHost);
+      endConnectionsWhenClosing(http);
+    },
+  });
   defer(() => server.close());
 
   const { http, context, jobs } = server;
@@ -120,7 +128,6 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
     },
   } as Sandbox;
 
-  guardLocalRoutes(http, options.phoneHost);
   // The demo data goes in through the same port, and the sandbox is not ready until it is in.
   let isReady = false;
   http.addHook('onRequest', async (request, reply) => {

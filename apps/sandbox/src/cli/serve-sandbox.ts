@@ -1,11 +1,9 @@
 import { formatPhone } from '@voucher/core';
-import closeWithGrace from 'close-with-grace';
+import { closeOnSignal } from '@voucher/server/production/shutdown';
 import { DEMO_OPERATOR, DEMO_PASSWORD, DEMO_PEOPLE } from '../demo/people';
 import { startSandbox, type SandboxOptions } from '../sandbox';
 import type { ReceivedSms } from '../stand-ins/sms';
 import { SITES } from './sites';
-
-const CLOSING_TIME_MS = 20_000;
 
 export async function serveSandbox(
   options: Pick<SandboxOptions, 'dataDir' | 'port' | 'databaseUrl' | 'phoneHost'>,
@@ -23,11 +21,7 @@ export async function serveSandbox(
     onSms: printSms,
   });
   // Ctrl-C during the first start waits for it, so that no half-made database is left.
-  // A terminal's Ctrl-C arrives twice, once directly and once through npm.
-  closeWithGrace({ delay: CLOSING_TIME_MS, onSecondSignal() {} }, async ({ err }) => {
-    if (err) console.error(err);
-    await (await starting).close();
-  });
+  closeOnSignal(async () => (await starting).close());
   const { url, data } = await starting;
   isReady = true;
 

@@ -1,0 +1,54 @@
+import cluster from 'node:cluster';
+import helmet from '@fastify/helmet';
+import { createLog } from '../platform/log';
+import { serveSites } from '../static-sites/serve';
+import { listen } from './listen';
+import { measureBacklog, measureRequests, serveMetrics } from './metrics';
+import { migrateProduction, openServer } from './open';
+import type { Settings } from './settings';
+import { closeOnSignal, endConnectionsWhenClosing } from './shutdown';
+import { startWorkers, type Running } from './workers';
+
+async function startServer(settings: Settings, consoleSite: string): Promise<Running> {
+  const { http, context, jobs, close } = await openServer(settings, async (http) => {
+    await http.register(helmet, { frameguard: { action: 'deny' } });
+    http.addHook('onRequest', (_request, reply, done) => {
+      reply.header('cache-control', 'no-store');
+      done();
+    });
+    measureRequests(http);
+    endConnectionsWhenClosing(http);
+  });
+  measureBacklog(context);
+  // The app's web build keeps its tokens in localStorage, so it is for the sandbox only.
+  serveSites(http, { console: consoleSite });
+
+  const port = await listen(http, settings.address.host, settings.address.port);
+  jobs.start();
+  return { port, close };
+}
+
+/** Serves the API and the back office until the process gets a signal. */
+export async function serveProduction(settings: Settings, consoleSite: string): Promise<void> {
+  if (cluster.isWorker) return closeOnSignal((await startServer(settings, consoleSite)).close);
+
+  const { workers, address, metricsAddress } = settings;
+  const log = createLog();
+  await migrateProduction(settings);
+  const metrics = metricsAddress && (await serveMetrics(metricsAddress));
+  const running = await (workers > 1
+    ? startWorkers(workers, log)
+    : startServer(settings, consoleSite));
+  closeOnSignal(async () => {
+    log.info('Finishing the requests under way');
+    await Promise.all([running.close(), metrics?.close()]);
+  });
+  log.info(
+    {
+      url: `http://${address.host}:${running.port}`,
+      workers,
+      metricsPort: metrics?.addresses()[0]?.port,
+    },
+    'Ready',
+  );
+}
