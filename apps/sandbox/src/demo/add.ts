@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@voucher/core';
+import type { RouteReply } from '@voucher/core/api';
 import { users } from '@voucher/server/sign-in/tables';
 import { eq } from 'drizzle-orm';
 import { createClient, type Person, type User } from '../client';
@@ -16,7 +17,9 @@ export function demoDeviceSecret({ phone }: Person): string {
   return createHash('sha256').update(phone).digest('hex');
 }
 
-async function applyAsMerchant(applicant: User): Promise<void> {
+export function applyAsMerchant(
+  applicant: User,
+): Promise<RouteReply<'POST /merchant-applications'>> {
   const form = new FormData();
   const fields = {
     name: '새봄반찬 (데모)',
@@ -30,7 +33,7 @@ async function applyAsMerchant(applicant: User): Promise<void> {
   };
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('licence', demoLicence(), 'licence.pdf');
-  await applicant.call('POST /merchant-applications', { form });
+  return applicant.call('POST /merchant-applications', { form });
 }
 
 /** Leaves one top-up that can be refunded and one that can be cancelled. */

@@ -7,6 +7,8 @@ export interface Child {
   /** The first loopback address that the program printed. */
   url: string;
   process: ChildProcess;
+  /** Every line that it has printed. */
+  lines: string[];
   /** Resolves with the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -24,11 +26,13 @@ export async function startChild(
   const killOnExit = (): boolean => child.kill('SIGKILL');
   process.once('exit', killOnExit);
   const closed = once(child, 'close').finally(() => process.off('exit', killOnExit));
+  const lines: string[] = [];
   let errors = '';
   child.stderr.on('data', (chunk) => (errors += chunk));
 
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      lines.push(line);
       const address = /http:\/\/(127\.0\.0\.1|localhost):\d+/.exec(line);
       if (address) resolve(address[0]);
     });
@@ -38,6 +42,7 @@ export async function startChild(
   return {
     url,
     process: child,
+    lines,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await closed)[0];

@@ -1,4 +1,5 @@
 import cluster from 'node:cluster';
+import { existsSync } from 'node:fs';
 import helmet from '@fastify/helmet';
 import { createLog } from '../platform/log';
 import { serveSites } from '../static-sites/serve';
@@ -21,7 +22,8 @@ async function startServer(settings: Settings, consoleSite: string): Promise<Run
   });
   measureBacklog(context);
   // The app's web build keeps its tokens in localStorage, so it is for the sandbox only.
-  serveSites(http, { console: consoleSite });
+  if (existsSync(consoleSite)) serveSites(http, { console: consoleSite });
+  else context.log.warn('The back office is not built, so only the API is served');
 
   const port = await listen(http, settings.address.host, settings.address.port);
   jobs.start();

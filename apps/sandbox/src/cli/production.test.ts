@@ -1,0 +1,191 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { callerOf, createClient, withToken } from '../client';
+import { applyAsMerchant } from '../demo/add';
+import { DEMO_OPERATOR, DEMO_PEOPLE } from '../demo/people';
+import { spawnStandIns, startChild } from '../testing/child';
+import { createDatabase, startPostgres } from '../testing/postgres';
+import { postgresProgram } from '../testing/programs';
+
+/** The real command in production mode, with its database and its gateways in other processes. */
+
+const MAIN = new URL('./main.ts', import.meta.url);
+const PATIENTLY = { timeout: 60_000, interval: 100 };
+const key = 'k'.repeat(32);
+const dataDir = mkdtempSync(join(tmpdir(), 'voucher-test-'));
+let postgres, standIns, env, server, client;
+
+function run(program, args, variables = {}) {
+  const options = { env: { PATH: process.env.PATH, ...variables } };
+  return new Promise((resolve) =>
+    execFile(program, args, options, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    ),
+  );
+}
+const command = (args, variables) =>
+  run(process.execPath, ['--import', 'tsx', fileURLToPath(MAIN), ...args], variables);
+const clientOf = ({ url }) => createClient({ url, controlsUrl: standIns.url });
+const faultsWaiting = async () => (await client.control('GET /bank/faults')).items.length;
+
+async function metricsOf({ lines }) {
+  const { metricsPort } = JSON.parse(lines.find((line) => line.includes('"Ready"')));
+  return (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
+}
+
+beforeAll(async () => {
+  [postgres, standIns] = await Promise.all([startPostgres(), spawnStandIns({ dataDir, key })]);
+  env = {
+    DATABASE_URL: await createDatabase(postgres.url),
+    SECRET_KEY: 's'.repeat(32),
+    BANK_URL: `${standIns.url}/bank`,
+    BANK_KEY: key,
+    SMS_URL: `${standIns.url}/sms`,
+    SMS_KEY: key,
+    PUSH_URL: standIns.url,
+    CARD_NETWORK_KEY: 'c'.repeat(32),
+    GATEWAY_TIMEOUT_MS: '8000',
+    PORT: '0',
+    METRICS_PORT: '0',
+  };
+  server = await startChild(MAIN, ['serve'], env);
+  client = clientOf(server);
+});
+
+afterAll(async () => {
+  await server?.stop();
+  await Promise.all([standIns.stop(), postgres.close()]);
+  rmSync(dataDir, { recursive: true });
+});
+
+test('it refuses to start without its settings, and prints no stack', async () => {
+  const { code, stderr } = await command(['serve'], { SECRET_KEY: env.SECRET_KEY });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/^Production cannot start:\n( {2}\w+ is not set\n){6}$/);
+});
+
+test('it says when its port is in use', async () => {
+  const { port } = new URL(server.url);
+  const { code, stderr } = await command(['serve'], { ...env, PORT: port });
+  expect(code).toBe(1);
+  expect(stderr).toContain(`Port ${port} is in use`);
+});
+
+test('it has no sandbox route, web app, public metrics or demo account', async () => {
+  for (const path of ['/', '/sandbox/', '/sandbox/api/sms', '/sandbox/api/audit', '/metrics'])
+    expect((await fetch(server.url + path)).status, path).toBe(404);
+  expect((await fetch(`${server.url}/sandbox/api/clock`, { method: 'POST' })).status).toBe(404);
+
+  const { problem } = await client.send('POST /operator/session', { body: DEMO_OPERATOR });
+  expect(problem.code).toBe('WRONG_OPERATOR_PASSWORD');
+  const shopper = await client.verifyPhone(DEMO_PEOPLE.shopper.phone);
+  expect((await shopper.call('GET /me')).step).toBe('profile');
+});
+
+test('every reply carries the security headers, refusals too', async () => {
+  const { status, headers } = await client.send('GET /wallet');
+  expect(status).toBe(401);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'strict-transport-security': expect.stringContaining('max-age'),
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+});
+
+test('a new operator approves a shop, and a user tops up, pays it and gifts', async () => {
+  const added = await command(['add-operator', 'reviewer'], env);
+  const { accessToken } = await client.call('POST /operator/session', {
+    body: { username: 'reviewer', password: added.stdout.trim().split('\n').at(-1) },
+  });
+  const operator = callerOf((route, input) =>
+    client.transport(route, withToken(input, accessToken)),
+  );
+  const [owner, user] = [await client.signUp({ name: '김사장' }), await client.signUp()];
+  const shop = await applyAsMerchant(owner);
+  await operator.call('POST /operator/merchants/:id/approve', {
+    params: { id: shop.id },
+    body: {},
+  });
+
+  await user.topUp(100_000);
+  await user.pay(shop, 12_000);
+  await user.gift(owner, 20_000);
+
+  expect((await user.wallet()).balance).toBe(68_000);
+  expect((await owner.wallet()).balance).toBe(20_000);
+  expect(await client.bankBalance(await user.account())).toBe(4_910_000);
+  const metrics = await metricsOf(server);
+  expect(metrics).toMatch(/_count\{method="POST",route="\/api\/payments",status="20\d"\} 1\n/);
+  expect(metrics).toContain('voucher_pending_transfers{measure="count"} 0');
+});
+
+test('it rides out a database restart, and finishes the top-up that was at the bank', async () => {
+  const user = await client.signUp();
+  const body = { ...user.money(), accountId: (await user.account()).id, faceAmount: 50_000 };
+  await client.bankFault('delay', { delayMs: 60_000 });
+  const underWay = user.send('POST /top-ups', { body });
+  await expect.poll(faultsWaiting, PATIENTLY).toBe(0);
+
+  await postgres.stop();
+  await client.clearFaults();
+  const statuses = [(await underWay).status, (await client.send('GET /health')).status];
+  const metrics = await metricsOf(server);
+  await postgres.start();
+
+  expect(statuses).toEqual([500, 503]);
+  expect(metrics).toContain('process_cpu_seconds_total');
+  await expect
+    .poll(async () => (await user.send('POST /top-ups', { body })).body?.status, PATIENTLY)
+    .toBe('Completed');
+  expect((await user.wallet()).balance).toBe(50_000);
+  expect(await client.bankBalance(await user.account())).toBe(4_955_000);
+});
+
+test.each([1, 2])('with %i worker(s), a shutdown finishes the request under way', async (count) => {
+  const closing = await startChild(MAIN, ['serve'], { ...env, WORKERS: String(count) });
+  const user = await clientOf(closing).signUp();
+  await user.account();
+  expect(await metricsOf(closing)).toContain('route="/api/bank-accounts"');
+  await client.bankFault('delay', { delayMs: 60_000 });
+  const underWay = user.topUp(10_000);
+  await expect.poll(faultsWaiting, PATIENTLY).toBe(0);
+
+  const exitCode = closing.stop('SIGTERM');
+  await expect.poll(() => closing.lines.join(), PATIENTLY).toContain('Finishing the requests');
+  await client.clearFaults();
+
+  expect((await underWay).status).toBe('Completed');
+  expect(await exitCode).toBe(0);
+});
+
+test('a backup restores whole, and the audit names what the bank did after it', async () => {
+  const user = await client.signUp();
+  await user.topUp(30_000);
+  const dump = join(dataDir, 'backup.dump');
+  const restoredEnv = { ...env, DATABASE_URL: await createDatabase(postgres.url) };
+  const steps = [
+    await run(postgresProgram('pg_dump'), ['--format=custom', `--file=${dump}`, env.DATABASE_URL]),
+    await run(postgresProgram('pg_restore'), [`--dbname=${restoredEnv.DATABASE_URL}`, dump]),
+    await command(['audit'], restoredEnv),
+  ];
+  expect(steps).toMatchObject([{ code: 0 }, { code: 0 }, { code: 0 }]);
+
+  const restored = await startChild(MAIN, ['serve'], restoredEnv);
+  const again = await clientOf(restored).signIn(user, user.deviceSecret);
+  const { balance } = await again.wallet();
+  await restored.stop();
+  expect(balance).toBe(30_000);
+
+  await user.topUp(20_000);
+  const lastRecord = readFileSync(join(dataDir, 'bank.jsonl'), 'utf8').trim().split('\n').at(-1);
+  const { transferId } = JSON.parse(lastRecord).transfer;
+  expect(await command(['audit'], restoredEnv)).toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining(transferId),
+  });
+});
