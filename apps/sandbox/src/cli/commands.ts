@@ -62,6 +62,10 @@ export async function runCommand(args: string[]): Promise<void> {
     .description('add a back-office operator, and print a new password')
     .action(async (username) => (await production()).addOperator(username));
   program
+    .command('remove-operator <username>')
+    .description("end an operator's password and sessions")
+    .action(async (username) => (await production()).removeOperator(username));
+  program
     .command('audit')
     .description('check the books against themselves and the bank; exit with 1 if they differ')
     .action(async () => (await production()).audit());

@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@voucher/core';
 import type { RouteReply } from '@voucher/core/api';
+import { addOperator } from '@voucher/server/operators/accounts';
 import { users } from '@voucher/server/sign-in/tables';
 import { eq } from 'drizzle-orm';
 import { createClient, type Person, type User } from '../client';
 import type { Sandbox } from '../sandbox';
 import { insertShop, newBizRegNo, type Shop } from '../shops';
 import { demoLicence } from './licence';
-import { DEMO_PEOPLE, demoStallholder } from './people';
+import { DEMO_OPERATOR, DEMO_PEOPLE, demoStallholder } from './people';
 import { DEMO_SHOPS } from './shops';
 
 const HISTORY_MS = 12 * DAY_MS;
@@ -73,6 +74,7 @@ export async function addDemoData(sandbox: Sandbox): Promise<void> {
     await signUp(DEMO_PEOPLE.staff),
     await signUp(DEMO_PEOPLE.applicant),
   ];
+  await addOperator(context, DEMO_OPERATOR);
   const payoutAccountId = (await owner.account()).id;
   const [ownShop, ...otherShops] = DEMO_SHOPS;
   const shops = [await insertShop(context, owner, { ...ownShop, staff: [staff], payoutAccountId })];

@@ -24,6 +24,5 @@ export type DemoRole = keyof typeof DEMO_PEOPLE;
 
 export const DEMO_OPERATOR = {
   username: 'demo',
-  name: '데모 운영자',
   password: 'sandbox-only-demo',
 };
