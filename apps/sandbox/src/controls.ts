@@ -3,7 +3,7 @@ import { audit } from '@voucher/server';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { createClient } from './client';
-import { demoDeviceSecret } from './demo/add';
+import { demoDeviceSecret } from './demo/device';
 import { DEMO_PEOPLE, type DemoRole } from './demo/people';
 import { listDemoShops } from './demo/shops';
 import type { Sandbox } from './sandbox';

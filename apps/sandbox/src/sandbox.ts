@@ -11,7 +11,6 @@ import { startCardTerminal } from './card-terminal';
 import { createMovableClock, type MovableClock } from './clock';
 import { serveControls } from './controls';
 import { openDataDirectory, type DataDirectory } from './data-directory';
-import { addDemoData } from './demo/add';
 import { startEmbeddedDatabase } from './embedded-database';
 import { guardLocalRoutes } from './local-only';
 import { startMall } from './mall';
@@ -148,6 +147,7 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
   sandbox.url = `http://127.0.0.1:${port}`;
 
   if (options.demoData) {
+    const { addDemoData } = await import('./demo/add');
     await addDemoData(sandbox);
     for (const extension of extensions) await extension.joinDemo?.(sandbox);
   }

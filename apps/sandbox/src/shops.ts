@@ -31,7 +31,7 @@ export function newBizRegNo(): string {
 
 /** Writes an approved shop straight into the tables, with no application or licence. */
 export async function insertShop(
-  { db, clock }: Sandbox['context'],
+  { db, clock }: Pick<Sandbox['context'], 'db' | 'clock'>,
   owner: User,
   { promotions: offers = [], staff = [], ...plan }: ShopPlan,
 ): Promise<Shop> {

@@ -1,40 +1,27 @@
-import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@voucher/core';
-import type { RouteReply } from '@voucher/core/api';
+import { licences } from '@voucher/server/merchants/tables';
 import { addOperator } from '@voucher/server/operators/accounts';
 import { users } from '@voucher/server/sign-in/tables';
 import { eq } from 'drizzle-orm';
 import { createClient, type Person, type User } from '../client';
 import type { Sandbox } from '../sandbox';
-import { insertShop, newBizRegNo, type Shop } from '../shops';
+import { insertShop, type Shop } from '../shops';
+import { demoDeviceSecret } from './device';
 import { demoLicence } from './licence';
 import { DEMO_OPERATOR, DEMO_PEOPLE, demoStallholder } from './people';
 import { DEMO_SHOPS } from './shops';
 
 const HISTORY_MS = 12 * DAY_MS;
 
-/** Each demo person keeps one device, so that signing in from the sandbox page needs no password. */
-export function demoDeviceSecret({ phone }: Person): string {
-  return createHash('sha256').update(phone).digest('hex');
-}
-
-export function applyAsMerchant(
-  applicant: User,
-): Promise<RouteReply<'POST /merchant-applications'>> {
-  const form = new FormData();
-  const fields = {
+async function addApplication({ context }: Sandbox, applicant: User): Promise<void> {
+  const { id } = await insertShop(context, applicant, {
     name: '새봄반찬 (데모)',
-    bizRegNo: newBizRegNo(),
-    category: 'grocery',
-    province: '서울',
-    district: '종로구',
     address: '데모시장길 21',
-    lat: '37.5706',
-    lng: '127.0004',
-  };
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('licence', demoLicence(), 'licence.pdf');
-  return applicant.call('POST /merchant-applications', { form });
+    status: 'Pending',
+  });
+  await context.db
+    .insert(licences)
+    .values({ merchantId: id, mediaType: 'application/pdf', content: demoLicence() });
 }
 
 /** Leaves one top-up that can be refunded and one that can be cancelled. */
@@ -84,6 +71,6 @@ export async function addDemoData(sandbox: Sandbox): Promise<void> {
   await goShopping(sandbox, { shopper, friend }, shops);
   await sandbox.advance(offsetMs - sandbox.data.state.clockOffsetMs);
   await friend.pay(shops[0]!, 7000);
-  await applyAsMerchant(applicant);
+  await addApplication(sandbox, applicant);
   sandbox.standIns.sms.clear();
 }

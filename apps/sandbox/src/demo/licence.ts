@@ -1,5 +1,5 @@
 /** A one-page PDF that says what it is. Viewers rebuild the cross-reference table that it lacks. */
-export function demoLicence(): Blob {
+export function demoLicence(): Buffer {
   const drawing = [
     '20 20 380 555 re S',
     'BT /F 22 Tf 60 480 Td (Business registration) Tj',
@@ -13,7 +13,5 @@ export function demoLicence(): Blob {
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
   ].map((body, index) => `${index + 1} 0 obj\n${body}\nendobj\n`);
 
-  return new Blob(['%PDF-1.4\n', ...objects, 'trailer\n<< /Root 1 0 R >>\n%%EOF\n'], {
-    type: 'application/pdf',
-  });
+  return Buffer.from(`%PDF-1.4\n${objects.join('')}trailer\n<< /Root 1 0 R >>\n%%EOF\n`);
 }
