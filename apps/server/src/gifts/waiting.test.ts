@@ -84,6 +84,14 @@ describe('the SMS', () => {
     },
   );
 
+  test('reaches a number five times a day from one sender, and later gifts wait in silence', async () => {
+    const { sender, recipient } = await waitingGift();
+    for (let count = 0; count < 7; count++) await sender.gift(recipient, 1);
+    await world.runJobs();
+    expect(await giftTexts(recipient.phone)).toHaveLength(5);
+    expect(await balanceOf(await world.signUp(recipient))).toBe(20_007);
+  });
+
   test('is dropped when the gift was taken back first', async () => {
     const { recipient, takeBack } = await waitingGift();
     await takeBack();
