@@ -67,7 +67,8 @@ test('a known user on a new device can back out before the password', async () =
 
 test('a top-up raises the balance by its face amount', async () => {
   const user = await launchSignedIn({ topUp: 10_000 });
-  await press('Top-up');
+  // The earlier top-up's row, further down, has the same name.
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Top-up' }))[0]);
   await enterAmount(100_000);
   await press('Next');
   await press('Top up ₩100,000');
