@@ -135,6 +135,12 @@ test('it rides out a database restart, and finishes the top-up that was at the b
   const statuses = [(await underWay).status, (await client.send('GET /health')).status];
   const metrics = await metricsOf(server);
   await postgres.start();
+  // Production's clock cannot be moved, so the transfer's lease is ended in place of waiting it out.
+  await run(postgresProgram('psql'), [
+    '-c',
+    'update transfers set due_at = now()',
+    env.DATABASE_URL,
+  ]);
 
   expect(statuses).toEqual([500, 503]);
   expect(metrics).toContain('process_cpu_seconds_total');

@@ -5,7 +5,7 @@ import { StartUpError } from './start-up-error';
 /** Returns the port, which the system chooses when `port` is 0. */
 export async function listen(http: FastifyInstance, host: string, port: number): Promise<number> {
   try {
-    await http.listen({ host, port });
+    await http.listen({ host, port, listenTextResolver: () => 'Listening' });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new StartUpError(
