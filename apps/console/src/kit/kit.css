@@ -121,10 +121,10 @@
 
 .badge {
   padding: 3px 10px;
-  border-radius: 999px;
+  border-radius: 12px;
   font-size: 0.8125rem;
   font-weight: 600;
-  white-space: nowrap;
+  display: inline-block;
 }
 
 .info {
