@@ -34,7 +34,10 @@ function Lists({ companyId }: { companyId: string }): ReactNode {
   return (
     <Card title={t('companyGifts.lists')}>
       <PagedTable
-        pages={usePages('GET /operator/companies/:id/gift-lists', { params: { id: companyId } })}
+        pages={usePages('GET /operator/companies/:id/gift-lists', {
+          params: { id: companyId },
+          query: {},
+        })}
         label={t('companyGifts.lists')}
         emptyText={t('companyGifts.noLists')}
         rowKey={(list) => list.id}

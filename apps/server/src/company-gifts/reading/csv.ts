@@ -1,6 +1,9 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- other workspaces compile this file too
+/// <reference path="./autodetect-decoder-stream.d.ts" />
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { readPhone } from '@voucher/core';
 import DecoderStream from 'autodetect-decoder-stream';
 import { CsvError, parse } from 'csv-parse';
 import { Refused } from '../../platform/refusals';
@@ -19,6 +22,14 @@ async function* slicesOf(file: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+function holdsAnotherRow(cell: string, delimiter: string): boolean {
+  return cell
+    .split(/[\r\n]/)
+    .slice(1)
+    .map((line) => line.split(delimiter))
+    .some((parts) => parts.length >= 3 && parts.some((part) => readPhone(part).phone));
+}
+
 /** With `topOnly`, reads just the rows where the header may be, and passes over what is malformed. */
 export async function readCsv(file: Buffer, delimiter: string, topOnly = false): Promise<Sheet> {
   const sheet: Sheet = { name: '', rows: [] };
@@ -33,6 +44,9 @@ export async function readCsv(file: Buffer, delimiter: string, topOnly = false):
     skip_records_with_error: topOnly,
     on_record: (cells: string[]) => {
       if (++number > EXCEL_LAST_ROW) throw new Refused('LIST_TOO_LONG');
+      // A stray mark is closed by the next one, with the rows between them inside one cell.
+      if (!topOnly && cells.some((cell) => holdsAnotherRow(cell, delimiter)))
+        throw new Refused('LIST_OPEN_QUOTE', { row: number });
       if (!topOnly || sheet.rows.length < HEADER_SEARCH_ROWS) addRow(sheet, { number, cells });
       return null;
     },
