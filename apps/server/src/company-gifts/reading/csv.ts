@@ -6,7 +6,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { readPhone } from '@voucher/core';
 import DecoderStream from 'autodetect-decoder-stream';
 import { CsvError, parse } from 'csv-parse';
-import { Refused } from '../../platform/refusals';
+import { refuse } from '../../platform/refused';
 import { HEADER_SEARCH_ROWS, addRow, type Sheet } from './sheet';
 
 export const DELIMITERS = [',', '\t', ';', '|'];
@@ -43,10 +43,10 @@ export async function readCsv(file: Buffer, delimiter: string, topOnly = false):
     max_record_size: MAX_ROW_CHARACTERS,
     skip_records_with_error: topOnly,
     on_record: (cells: string[]) => {
-      if (++number > EXCEL_LAST_ROW) throw new Refused('LIST_TOO_LONG');
+      if (++number > EXCEL_LAST_ROW) refuse('LIST_TOO_LONG');
       // A stray mark is closed by the next one, with the rows between them inside one cell.
       if (!topOnly && cells.some((cell) => holdsAnotherRow(cell, delimiter)))
-        throw new Refused('LIST_OPEN_QUOTE', { row: number });
+        refuse('LIST_OPEN_QUOTE', { row: number });
       if (!topOnly || sheet.rows.length < HEADER_SEARCH_ROWS) addRow(sheet, { number, cells });
       return null;
     },
@@ -63,7 +63,8 @@ export async function readCsv(file: Buffer, delimiter: string, topOnly = false):
       parser.resume(),
     );
   } catch (error) {
-    throw error instanceof CsvError ? new Refused('LIST_OPEN_QUOTE', { row: number + 1 }) : error;
+    if (error instanceof CsvError) refuse('LIST_OPEN_QUOTE', { row: number + 1 });
+    throw error;
   }
   return sheet;
 }

@@ -1,5 +1,5 @@
 import { plainText } from '@voucher/core';
-import { Refused } from '../../platform/refusals';
+import { refuse } from '../../platform/refused';
 import { HEADER_SEARCH_ROWS, type SheetRow } from './sheet';
 
 const WHO =
@@ -59,19 +59,14 @@ export function readHeader(rows: SheetRow[]): Header {
   const header = top.find(isHeader);
   if (!header) {
     const nearly = top.find((row) => missingFrom(row).length === 1);
-    throw nearly
-      ? new Refused('LIST_MISSING_COLUMN', {
-          row: nearly.number,
-          column: missingFrom(nearly).join(),
-        })
-      : new Refused('LIST_NO_HEADER');
+    if (!nearly) refuse('LIST_NO_HEADER');
+    refuse('LIST_MISSING_COLUMN', { row: nearly.number, column: missingFrom(nearly).join() });
   }
 
   const named = header.cells.map(columnNamed);
   const indexOf = (column: ColumnName): number => {
     const [first, second] = header.cells.filter((_, index) => named[index] === column);
-    if (first && second)
-      throw new Refused('LIST_TWO_COLUMNS', { row: header.number, first, second });
+    if (first && second) refuse('LIST_TWO_COLUMNS', { row: header.number, first, second });
     return named.indexOf(column);
   };
   const at = {
@@ -87,7 +82,7 @@ export function readHeader(rows: SheetRow[]): Header {
       number === header.number ? index === at.amount : /단위|unit/i.test(cell),
     );
     const note = notes.find((cell) => LARGER_UNIT.test(plainText(cell)));
-    if (note) throw new Refused('LIST_NOT_IN_WON', { row: number, note });
+    if (note) refuse('LIST_NOT_IN_WON', { row: number, note });
   }
 
   const ignoredColumns = header.cells.filter((title, index) => title.trim() && !named[index]);

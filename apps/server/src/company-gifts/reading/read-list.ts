@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_LIST_ROWS } from '@voucher/core';
 import { fileTypeFromBuffer } from 'file-type';
-import { Refused } from '../../platform/refusals';
+import { refuse } from '../../platform/refused';
 import { DELIMITERS, readCsv } from './csv';
 import { hasHeader, headerScore, readHeader } from './header';
 import { markSharedNumbers, readRecipient, type Recipient } from './recipients';
@@ -26,13 +26,12 @@ function indexOfBest(sheets: Sheet[]): number {
 /** Goes by the content, since a file's name often lies. */
 async function readRows(file: Buffer): Promise<SheetRow[]> {
   const { ext = 'text' } = (await fileTypeFromBuffer(file)) ?? {};
-  if (OTHER_FORMATS.includes(ext)) throw new Refused('LIST_UNREADABLE');
+  if (OTHER_FORMATS.includes(ext)) refuse('LIST_UNREADABLE');
 
   if (['xlsx', 'xlsm', 'zip'].includes(ext)) {
     const sheets = await readXlsx(file);
     const [first, second] = sheets.filter(({ rows }) => hasHeader(rows));
-    if (first && second)
-      throw new Refused('LIST_TWO_SHEETS', { first: first.name, second: second.name });
+    if (first && second) refuse('LIST_TWO_SHEETS', { first: first.name, second: second.name });
     return sheets[indexOfBest(sheets)]?.rows ?? [];
   }
 
@@ -52,8 +51,8 @@ export async function readList(file: Buffer): Promise<RecipientList> {
     if (recipient) recipients.push(recipient);
     if (index % ROWS_A_TURN === 0) await letOthersRun();
   }
-  if (recipients.length === 0) throw new Refused('LIST_EMPTY');
-  if (recipients.length > MAX_LIST_ROWS) throw new Refused('LIST_TOO_LONG');
+  if (recipients.length === 0) refuse('LIST_EMPTY');
+  if (recipients.length > MAX_LIST_ROWS) refuse('LIST_TOO_LONG');
 
   markSharedNumbers(recipients);
   return { recipients, ignoredColumns: header.ignoredColumns };

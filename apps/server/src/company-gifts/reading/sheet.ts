@@ -1,5 +1,5 @@
 import { MAX_LIST_ROWS } from '@voucher/core';
-import { Refused } from '../../platform/refusals';
+import { refuse } from '../../platform/refused';
 
 /** A row that holds something, numbered as the spreadsheet numbers it. */
 export interface SheetRow {
@@ -18,6 +18,5 @@ export const HEADER_SEARCH_ROWS = 50;
 /** Adds a row unless it is empty. Stops the reading as soon as the list is plainly too long. */
 export function addRow(sheet: Sheet, row: SheetRow): void {
   if (row.cells.every((cell) => cell.trim() === '')) return;
-  if (sheet.rows.push(row) > MAX_LIST_ROWS + 2 * HEADER_SEARCH_ROWS)
-    throw new Refused('LIST_TOO_LONG');
+  if (sheet.rows.push(row) > MAX_LIST_ROWS + 2 * HEADER_SEARCH_ROWS) refuse('LIST_TOO_LONG');
 }

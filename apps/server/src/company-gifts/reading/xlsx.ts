@@ -5,7 +5,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { MINUTE_MS } from '@voucher/core';
 import { unzipSync } from 'fflate';
-import { Refused } from '../../platform/refusals';
+import { refuse } from '../../platform/refused';
 import { addRow, type Sheet, type SheetRow } from './sheet';
 
 const READER = fileURLToPath(new URL('./xlsx-process.js', import.meta.url));
@@ -24,7 +24,7 @@ function unpackedBytes(file: Buffer): number {
       },
     });
   } catch {
-    throw new Refused('LIST_UNREADABLE');
+    refuse('LIST_UNREADABLE');
   }
   return total;
 }
@@ -34,7 +34,7 @@ function unpackedBytes(file: Buffer): number {
  * process of its own reads it, with limited memory and time, while this one goes on with payments.
  */
 export async function readXlsx(file: Buffer): Promise<Sheet[]> {
-  if (unpackedBytes(file) > MAX_UNPACKED_BYTES) throw new Refused('LIST_TOO_LARGE');
+  if (unpackedBytes(file) > MAX_UNPACKED_BYTES) refuse('LIST_TOO_LARGE');
 
   const reader = spawn(process.execPath, [`--max-old-space-size=${MAX_HEAP_MB}`, READER], {
     stdio: ['pipe', 'pipe', 'ignore'],
@@ -55,11 +55,11 @@ export async function readXlsx(file: Buffer): Promise<Sheet[]> {
       sheets.set(name, sheet);
       addRow(sheet, row);
       cellCount += row.cells.length;
-      if (cellCount > MAX_CELLS) throw new Refused('LIST_TOO_LARGE');
+      if (cellCount > MAX_CELLS) refuse('LIST_TOO_LARGE');
       if (sheet.rows.length % 1000 === 0) await letOthersRun();
     }
     const [status, signal] = await ended;
-    if (status !== 0) throw new Refused(signal ? 'LIST_TOO_LARGE' : 'LIST_UNREADABLE');
+    if (status !== 0) refuse(signal ? 'LIST_TOO_LARGE' : 'LIST_UNREADABLE');
     return [...sheets.values()];
   } finally {
     reader.kill('SIGKILL');
