@@ -13,6 +13,64 @@ CREATE TABLE "bank_accounts" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "budget_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "budget_payments_idempotencyKey_unique" UNIQUE("idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "companies_nameKey_unique" UNIQUE("name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "gift_list_rows" (
+	"list_id" uuid NOT NULL,
+	"row" integer NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"amount" bigint,
+	"typed_amount" text NOT NULL,
+	"message" text NOT NULL,
+	"problem" text,
+	"other_row" integer,
+	"already_gifted" boolean DEFAULT false NOT NULL,
+	"gift_id" uuid NOT NULL,
+	CONSTRAINT "gift_list_rows_list_id_row_pk" PRIMARY KEY("list_id","row")
+);
+--> statement-breakpoint
+CREATE TABLE "gift_lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"occasion" text NOT NULL,
+	"occasion_key" text NOT NULL,
+	"file_name" text NOT NULL,
+	"ignored_columns" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"gift_count" integer DEFAULT 0 NOT NULL,
+	"amount" bigint DEFAULT 0 NOT NULL,
+	"sent_through_row" integer DEFAULT 0 NOT NULL,
+	"sent_count" integer DEFAULT 0 NOT NULL,
+	"sent_amount" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "occasion_gifts" (
+	"phone" text NOT NULL,
+	"company_id" uuid NOT NULL,
+	"occasion_key" text NOT NULL,
+	"gift_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "occasion_gifts_phone_company_id_occasion_key_pk" PRIMARY KEY("phone","company_id","occasion_key")
+);
+--> statement-breakpoint
 CREATE TABLE "holds" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -177,6 +235,29 @@ CREATE TABLE "push_tokens" (
 	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "operator_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"details" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"username" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "operators_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -312,6 +393,9 @@ CREATE TABLE "transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budget_payments" ADD CONSTRAINT "budget_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_list_rows" ADD CONSTRAINT "gift_list_rows_list_id_gift_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."gift_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_lists" ADD CONSTRAINT "gift_lists_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holds" ADD CONSTRAINT "holds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gifts" ADD CONSTRAINT "gifts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gifts" ADD CONSTRAINT "gifts_recipient_user_id_users_id_fk" FOREIGN KEY ("recipient_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +408,8 @@ ALTER TABLE "merchants" ADD CONSTRAINT "merchants_owner_id_users_id_fk" FOREIGN 
 ALTER TABLE "merchants" ADD CONSTRAINT "merchants_payout_account_id_bank_accounts_id_fk" FOREIGN KEY ("payout_account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +421,9 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_account_id_bank_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bank_accounts_user_id_created_at_index" ON "bank_accounts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_accounts_user_id_bank_code_number_fingerprint_index" ON "bank_accounts" USING btree ("user_id","bank_code","number_fingerprint") WHERE "bank_accounts"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "budget_payments_company_id_created_at_index" ON "budget_payments" USING btree ("company_id","created_at");--> statement-breakpoint
+CREATE INDEX "gift_lists_company_id_created_at_id_index" ON "gift_lists" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "gift_lists_status_created_at_index" ON "gift_lists" USING btree ("status","created_at") WHERE "gift_lists"."status" <> 'Sent';--> statement-breakpoint
 CREATE INDEX "holds_state_created_at_id_index" ON "holds" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "gift_texts_due_at_index" ON "gift_texts" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "gifts_sender_id_created_at_id_index" ON "gifts" USING btree ("sender_id","created_at","id");--> statement-breakpoint
@@ -371,6 +460,7 @@ CREATE INDEX "notifications_outbox_index" ON "notifications" USING btree (("type
 CREATE INDEX "push_tickets_due_at_index" ON "push_tickets" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "operator_actions_created_at_id_index" ON "operator_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_created_at_id_index" ON "payments" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_merchant_id_approved_at_id_index" ON "payments" USING btree ("merchant_id","approved_at","id");--> statement-breakpoint
 CREATE INDEX "payments_settlement_id_merchant_id_index" ON "payments" USING btree ("settlement_id","merchant_id");--> statement-breakpoint
