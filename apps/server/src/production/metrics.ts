@@ -7,6 +7,7 @@ import type { Context } from '../platform/context';
 import { transfers } from '../transfers/tables';
 import { listen } from './listen';
 import type { Address } from './settings';
+import type { Running } from './workers';
 
 /** Constructing it makes each worker answer the primary's requests for metrics. */
 const allWorkers = new AggregatorRegistry();
@@ -49,12 +50,11 @@ export function measureBacklog({ db, clock }: Context): void {
 }
 
 /** Serves /metrics on a port of its own, so that whatever publishes the API does not publish it. */
-export async function serveMetrics({ host, port }: Address): Promise<FastifyInstance> {
+export async function serveMetrics({ host, port }: Address): Promise<Running> {
   const http = fastify().get('/metrics', (_request, reply) => {
     reply.type(register.contentType);
     const hasWorkers = Object.keys(cluster.workers ?? {}).length > 0;
     return hasWorkers ? allWorkers.clusterMetrics() : register.metrics();
   });
-  await listen(http, host, port);
-  return http;
+  return { port: await listen(http, host, port), close: () => http.close() };
 }

@@ -49,7 +49,7 @@ export async function serveProduction(settings: Settings, consoleSite: string): 
     {
       url: `http://${address.host}:${running.port}`,
       workers,
-      metricsPort: metrics?.addresses()[0]?.port,
+      metricsPort: metrics?.port,
     },
     'Ready',
   );

@@ -46,7 +46,7 @@ export function serveSites(http: FastifyInstance, sites: Sites): void {
         preCompressed: true,
         cacheControl: false,
       });
-      const options = { schema: { hide: true }, config: { rateLimit: false } };
+      const options = { schema: { hide: true } };
       if (prefix)
         site.get(prefix, options, (request, reply) =>
           reply.redirect(`${prefix}/${request.url.replace(/^[^?]*/, '')}`),
