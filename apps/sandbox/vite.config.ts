@@ -4,4 +4,6 @@ export default defineConfig({
   root: 'page',
   base: '/sandbox/',
   build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 800 },
+  // React Query's "use client" lines would each bring a warning.
+  logLevel: 'error',
 });

@@ -1,4 +1,4 @@
-import type { Language } from '@voucher/core';
+import { formatWon, type Language } from '@voucher/core';
 import { createContext, useContext } from 'react';
 
 export const LanguageContext = createContext<Language>('ko');
@@ -9,8 +9,6 @@ export function useText<Text>(texts: { ko: Text; en: NoInfer<Text> }): Text {
 }
 
 export function useWon(): (amount: number) => string {
-  return useText({
-    ko: (amount: number) => `${amount.toLocaleString('ko')}원`,
-    en: (amount: number) => `₩${amount.toLocaleString('en')}`,
-  });
+  const language = useContext(LanguageContext);
+  return (amount) => formatWon(amount, language);
 }

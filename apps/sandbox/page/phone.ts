@@ -26,6 +26,7 @@ export function usePhone(): Phone {
     ...screen,
     open,
     signIn: (device) => restartWith(signedInStorage(device)),
-    setLanguage: (language) => restartWith({ language }),
+    setLanguage: (language) =>
+      restartWith({ preferences: JSON.stringify({ state: { language }, version: 0 }) }),
   };
 }
