@@ -118,3 +118,7 @@ export function fullAddress(place: {
 }): string {
   return `${place.province} ${place.district} ${place.address}`;
 }
+
+export function startOfDay(now: Date): Date {
+  return endOfDays(now, 0);
+}
