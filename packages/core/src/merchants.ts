@@ -12,6 +12,8 @@ export const PROVINCES = [
   '강원', '충북', '충남', '전북', '전남', '경북', '경남', '제주',
 ] as const;
 
+export type Province = (typeof PROVINCES)[number];
+
 export function provinceName(province: string, language: Language): string {
   return language === 'ko'
     ? province
