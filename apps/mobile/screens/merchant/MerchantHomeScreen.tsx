@@ -102,6 +102,6 @@ function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
 
 const styles = StyleSheet.create({
   title: { paddingRight: space.sm },
-  leave: { maxWidth: '45%', marginRight: space.md },
+  leave: { marginRight: space.md },
   tabs: { paddingHorizontal: space.edge, paddingBottom: space.sm },
 });
