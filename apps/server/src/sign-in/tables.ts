@@ -21,8 +21,8 @@ export const devices = pgTable(
       .notNull()
       .references(() => users.id),
     secretHash: text(),
-    /** The fraud rules treat the device as new until then. */
-    newUntil: instant().notNull(),
+    /** The fraud rules treat the device as new until then. Null until it is first enrolled. */
+    newUntil: instant(),
     /** Set once the device is enrolled. */
     passwordVerifier: text(),
     patternVerifier: text(),

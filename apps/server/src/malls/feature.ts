@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/serve';
+
+export const mallsFeature: Feature = { routes() {} };

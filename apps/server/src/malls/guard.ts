@@ -1,0 +1,5 @@
+import { refuse } from '../platform/refused';
+
+export async function mallGuard(): Promise<never> {
+  refuse('UNAUTHENTICATED');
+}
