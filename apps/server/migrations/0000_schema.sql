@@ -318,7 +318,7 @@ CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"secret_hash" text,
-	"new_until" timestamp (3) with time zone NOT NULL,
+	"new_until" timestamp (3) with time zone,
 	"password_verifier" text,
 	"pattern_verifier" text,
 	"biometric_verifier" text,
@@ -431,6 +431,7 @@ CREATE INDEX "gifts_recipient_user_id_claimed_at_id_index" ON "gifts" USING btre
 CREATE INDEX "gifts_company_id_index" ON "gifts" USING btree ("company_id") WHERE "gifts"."company_id" is not null;--> statement-breakpoint
 CREATE INDEX "gifts_recipient_phone_index" ON "gifts" USING btree ("recipient_phone") WHERE "gifts"."status" = 'Sent';--> statement-breakpoint
 CREATE INDEX "gifts_expires_at_index" ON "gifts" USING btree ("expires_at") WHERE "gifts"."status" = 'Sent';--> statement-breakpoint
+CREATE INDEX "entries_owner_id_index" ON "entries" USING btree ("owner_id") WHERE "entries"."account" = 'company';--> statement-breakpoint
 CREATE INDEX "entries_lot_id_index" ON "entries" USING btree ("lot_id") WHERE "entries"."lot_id" is not null;--> statement-breakpoint
 CREATE INDEX "lots_user_id_index" ON "lots" USING btree ("user_id") WHERE "lots"."open";--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_merchant_id_phone_index" ON "employees" USING btree ("merchant_id","phone") WHERE "employees"."status" <> 'Removed';--> statement-breakpoint

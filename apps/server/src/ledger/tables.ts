@@ -118,6 +118,9 @@ export const entries = pgTable(
   (t) => [
     primaryKey({ columns: [t.recordId, t.movement, t.line] }),
     index()
+      .on(t.ownerId)
+      .where(sql`${t.account} = 'company'`),
+    index()
       .on(t.lotId)
       .where(sql`${t.lotId} is not null`),
   ],

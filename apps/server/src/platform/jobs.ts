@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 
@@ -20,6 +21,7 @@ export interface Jobs {
 
 export function createJobs(context: Context, jobs: readonly Job[]): Jobs {
   const stopping = new AbortController();
+  setMaxListeners(jobs.length, stopping.signal);
   const lastRuns = new Map<Job, Promise<boolean>>();
   let loops: Promise<void>[] = [];
 

@@ -1,3 +1,4 @@
+import { StartUpError } from '../production/start-up-error';
 import type { Context } from './context';
 import type { Queries } from './database';
 import { settings } from './tables';
@@ -15,12 +16,12 @@ export async function claimDatabase({ db, config, keys }: Context): Promise<void
   await db.insert(settings).values({ mode: config.mode, keyCheck }).onConflictDoNothing();
   const stored = await readSettings(db);
   if (stored.mode !== config.mode) {
-    throw new Error(
+    throw new StartUpError(
       `This is a ${stored.mode} database, and cannot be served in ${config.mode} mode.`,
     );
   }
   if (stored.keyCheck !== keyCheck) {
-    throw new Error(
+    throw new StartUpError(
       'This database was set up with another secret key. Start the server with that key.',
     );
   }
