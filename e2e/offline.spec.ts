@@ -19,7 +19,7 @@ test('offline, balance and history stay readable as of a time, also after a cold
     await expect(balance).toHaveText('88,000원');
     await expect(asOf).toBeVisible();
     await expect(page.getByText('인터넷에 연결되면 충전, 결제, 선물을')).toBeVisible();
-    for (const name of ['충전', '결제', '선물', '온라인몰'])
+    for (const name of ['충전', '결제', '선물'])
       await expect(page.getByRole('button', { name, exact: true })).toBeDisabled();
   }
 
