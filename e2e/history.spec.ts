@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE_MS, koreanMonth, monthPeriod } from '@voucher/core';
-import { expect, expectAccessible, screenshot, test } from './support/fixtures';
+import { expect, expectAccessible, screenshot, signIn, test } from './support/fixtures';
 
 test.use({ language: 'en' });
 
@@ -53,7 +53,8 @@ test('History filters by type, place and month, and a row opens its detail', asy
   await expect(rows(page)).toHaveCount(1);
 });
 
-test('scrolling History reaches rows beyond the first page', async ({ page, user, world }) => {
+test('scrolling History reaches rows beyond the first page', async ({ page, world }) => {
+  const user = await world.signUp();
   const shop = await world.addShop();
   await user.topUp(100_000);
   for (let index = 1; index <= 35; index++) {
@@ -62,6 +63,8 @@ test('scrolling History reaches rows beyond the first page', async ({ page, user
     await user.pay(shop, index);
   }
 
+  // Only now, since the tokens have rotated while the clock moved.
+  await signIn(page, user);
   await page.goto('/history');
   await expect(rows(page).first()).toContainText('−₩35');
   await rows(page).first().hover();

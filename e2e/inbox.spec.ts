@@ -23,7 +23,7 @@ test("an operator's announcement and a payment alert reach the inbox, and a tap 
   await screenshot(office, 'announcements');
 
   await page.goto('/');
-  await page.getByRole('button', { name: '알림, 안 읽은 알림 2개' }).click();
+  await page.getByRole('button', { name: '알림, 안 읽음 2' }).click();
   await expect(page.getByRole('button', { name: /<b>추석<\/b>.*새 알림/ })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'inbox');
