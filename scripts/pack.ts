@@ -13,7 +13,11 @@ const outdir = join(ROOT, dirname(bin[name]));
 await explainFailure(buildSites);
 rmSync(outdir, { recursive: true, force: true });
 await build({
-  entryPoints: [join(ROOT, 'apps/sandbox/src/cli/main.ts')],
+  entryPoints: {
+    main: join(ROOT, 'apps/sandbox/src/cli/main.ts'),
+    // The server starts this one as a child process, by its file name.
+    'xlsx-process': join(ROOT, 'apps/server/src/company-gifts/reading/xlsx-process.js'),
+  },
   outdir,
   bundle: true,
   splitting: true,

@@ -10,7 +10,13 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       SignIn: 'sign-in',
       Tabs: {
-        screens: { Home: '', History: 'history', PayQr: 'pay', Nearby: 'nearby', Settings: 'settings' },
+        screens: {
+          Home: '',
+          History: 'history',
+          PayQr: 'pay',
+          Nearby: 'nearby',
+          Settings: 'settings',
+        },
       },
       ...Object.fromEntries(
         stackScreens.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]])),

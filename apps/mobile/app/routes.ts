@@ -12,20 +12,27 @@ import { settingsScreens, type SettingsParams } from '@/screens/settings/routes'
 import { topUpScreens, type TopUpParams } from '@/screens/topUps/routes';
 import type { ScreenEntry } from './screenTable';
 
-export type TabParams = { History: undefined; PayQr: undefined; Home: undefined; Nearby: undefined; Settings: undefined };
+export type TabParams = {
+  History: undefined;
+  PayQr: undefined;
+  Home: undefined;
+  Nearby: undefined;
+  Settings: undefined;
+};
 
-export type StackParams = { SignIn: undefined; Tabs: NavigatorScreenParams<TabParams> | undefined }
- & AuthMethodParams
- & BankAccountParams
- & CardParams
- & GiftParams
- & MallParams
- & MerchantParams
- & NotificationParams
- & PayParams
- & SettingsParams
- & TopUpParams
-;
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+} & AuthMethodParams &
+  BankAccountParams &
+  CardParams &
+  GiftParams &
+  MallParams &
+  MerchantParams &
+  NotificationParams &
+  PayParams &
+  SettingsParams &
+  TopUpParams;
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
@@ -38,14 +45,14 @@ declare global {
 }
 
 export const stackScreens = Object.entries({
-...authMethodScreens,
-...bankAccountScreens,
-...cardScreens,
-...giftScreens,
-...mallScreens,
-...merchantScreens,
-...notificationScreens,
-...payScreens,
-...settingsScreens,
-...topUpScreens,
+  ...authMethodScreens,
+  ...bankAccountScreens,
+  ...cardScreens,
+  ...giftScreens,
+  ...mallScreens,
+  ...merchantScreens,
+  ...notificationScreens,
+  ...payScreens,
+  ...settingsScreens,
+  ...topUpScreens,
 }) as [keyof StackParams, ScreenEntry][];

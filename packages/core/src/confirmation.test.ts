@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { checkNotLocked, checkPasswordStrength, countWrongTry, isValidPattern, resetLimitEnd } from './confirmation';
+import {
+  checkNotLocked,
+  checkPasswordStrength,
+  countWrongTry,
+  isValidPattern,
+  resetLimitEnd,
+} from './confirmation';
 import { later } from './korean-time';
 
 const now = new Date('2027-01-06T10:00:00Z');
@@ -15,7 +21,10 @@ test('four wrong tries count down, the fifth locks for 30 minutes, and then five
     expect(wrongTry(now)).toEqual({ code: 'WRONG_CREDENTIAL', details: { triesLeft } });
 
   const end = new Date('2027-01-06T10:30:00Z');
-  expect(wrongTry(now)).toEqual({ code: 'AUTH_LOCKED', details: { lockedUntil: end.toISOString() } });
+  expect(wrongTry(now)).toEqual({
+    code: 'AUTH_LOCKED',
+    details: { lockedUntil: end.toISOString() },
+  });
   expect(checkNotLocked(tries, later(end, -1)).code).toBe('AUTH_LOCKED');
   expect(checkNotLocked(tries, end)).toBeNull();
   expect(wrongTry(end).details).toEqual({ triesLeft: 4 });

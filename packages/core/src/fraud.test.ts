@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { PAYMENT_BURST_WINDOW_MS, screenGift, screenPayment, screenTopUp, screenedSince } from './fraud';
+import {
+  PAYMENT_BURST_WINDOW_MS,
+  screenGift,
+  screenPayment,
+  screenTopUp,
+  screenedSince,
+} from './fraud';
 
 test('the fifth payment in the window passes and the sixth is held', () => {
   expect([4, 5].map(screenPayment)).toEqual([null, 'paymentBurst']);

@@ -4,7 +4,10 @@ import { dayPeriod, koreanDay, koreanMonth, later, monthPeriod } from './korean-
 
 test('the day and the month turn at midnight in Korea', () => {
   const midnight = new Date('2026-12-31T15:00:00Z');
-  expect([koreanDay(later(midnight, -1)), koreanMonth(later(midnight, -1))]).toEqual(['2026-12-31', '2026-12']);
+  expect([koreanDay(later(midnight, -1)), koreanMonth(later(midnight, -1))]).toEqual([
+    '2026-12-31',
+    '2026-12',
+  ]);
   expect([koreanDay(midnight), koreanMonth(midnight)]).toEqual(['2027-01-01', '2027-01']);
 });
 
@@ -17,10 +20,17 @@ test.each([
 });
 
 test('every instant lies in its own day and month, and periods leave no gap', () => {
-  const instants = fc.date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true });
+  const instants = fc.date({
+    min: new Date('2000-01-01'),
+    max: new Date('2100-01-01'),
+    noInvalidDate: true,
+  });
   fc.assert(
     fc.property(instants, (instant) => {
-      for (const periodOf of [(at) => dayPeriod(koreanDay(at)), (at) => monthPeriod(koreanMonth(at))]) {
+      for (const periodOf of [
+        (at) => dayPeriod(koreanDay(at)),
+        (at) => monthPeriod(koreanMonth(at)),
+      ]) {
         const { start, end } = periodOf(instant);
         expect(start <= instant && instant < end).toBe(true);
         expect(periodOf(end).start).toEqual(end);

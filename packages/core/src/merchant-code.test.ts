@@ -5,7 +5,10 @@ import { formatMerchantCode, merchantCodeFor, readMerchantCode } from './merchan
 const codes = fc.nat(9_999_999).map(merchantCodeFor);
 
 test('a code is read back as it is printed', () => {
-  fc.assert(fc.property(codes, (code) => readMerchantCode(formatMerchantCode(code)) === code), { seed: 1 });
+  fc.assert(
+    fc.property(codes, (code) => readMerchantCode(formatMerchantCode(code)) === code),
+    { seed: 1 },
+  );
 });
 
 test('no wrong digit and no swap of neighbours leads to another shop', () => {

@@ -20,8 +20,10 @@ const FORMS = [
   '\u202A010-ABCD-EFGH\u202C',
 ];
 
-const written = (form, digits) => form.replace(/[A-H]/g, (letter) => digits['ABCDEFGH'.indexOf(letter)]);
-const fullWidth = (text) => text.replace(/[!-~]/g, (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));
+const written = (form, digits) =>
+  form.replace(/[A-H]/g, (letter) => digits['ABCDEFGH'.indexOf(letter)]);
+const fullWidth = (text) =>
+  text.replace(/[!-~]/g, (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));
 
 test.each(FORMS)('any number written as %j is read, in plain or full-width digits', (form) => {
   fc.assert(
@@ -47,6 +49,7 @@ test.each([
   ['010-2345-67890', 'wrongLength'],
 ])('%j is refused as %s', (typed, problem) => expect(readPhone(typed)).toEqual({ problem }));
 
-test.each(['010-2345-6789', '011-234-5678', '019-2345-6789'])('%s is shown as it is usually written', (typed) =>
-  expect(formatPhone(readPhone(typed).phone)).toBe(typed),
+test.each(['010-2345-6789', '011-234-5678', '019-2345-6789'])(
+  '%s is shown as it is usually written',
+  (typed) => expect(formatPhone(readPhone(typed).phone)).toBe(typed),
 );

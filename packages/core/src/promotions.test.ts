@@ -14,18 +14,27 @@ test.each([
   ['the amount off wins on a small price', 5000, [percent(10), won(1000)], won(1000), 1000],
   ['the percentage wins on a large price', 20_000, [percent(10), won(1000)], percent(10), 2000],
 ])('%s', (_, price, running, promotion, promoDiscount) => {
-  expect(quotePrice(price, running)).toEqual({ promotion, promoDiscount, amount: price - promoDiscount });
+  expect(quotePrice(price, running)).toEqual({
+    promotion,
+    promoDiscount,
+    amount: price - promoDiscount,
+  });
 });
 
 test('only the best promotion applies, and at least one won is always paid', () => {
   const offers = fc.array(
-    fc.oneof(fc.integer({ min: 1, max: MAX_PERCENT_OFF }).map(percent), fc.integer({ min: 1, max: 50_000 }).map(won)),
+    fc.oneof(
+      fc.integer({ min: 1, max: MAX_PERCENT_OFF }).map(percent),
+      fc.integer({ min: 1, max: 50_000 }).map(won),
+    ),
   );
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 100_000 }), offers, (price, running) => {
       const { amount } = quotePrice(price, running);
       expect(amount).toBeGreaterThanOrEqual(1);
-      expect(amount).toBe(Math.min(price, ...running.map((offer) => quotePrice(price, [offer]).amount)));
+      expect(amount).toBe(
+        Math.min(price, ...running.map((offer) => quotePrice(price, [offer]).amount)),
+      );
     }),
     { seed: 1 },
   );

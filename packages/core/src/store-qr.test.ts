@@ -23,7 +23,9 @@ test('the code is read back whatever the shop is called', () => {
   );
   fc.assert(
     fc.property(fc.nat(9_999_999).map(merchantCodeFor), names, (code, name) => {
-      expect(readStoreQr(encodeStoreQr({ merchantCode: code, name }))).toEqual({ merchantCode: code });
+      expect(readStoreQr(encodeStoreQr({ merchantCode: code, name }))).toEqual({
+        merchantCode: code,
+      });
     }),
     { seed: 1, numRuns: 500 },
   );

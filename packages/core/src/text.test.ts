@@ -2,10 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { characterCount, plainText, typedDigits } from './text';
 
-test.each(['1234-5678', ' 1234 5678 ', '1234.5678', '１２３４－５６７８', '\u202A1234\u20135678\u202C'])(
-  '%j holds the digits 12345678',
-  (typed) => expect(typedDigits(typed)).toBe('12345678'),
-);
+test.each([
+  '1234-5678',
+  ' 1234 5678 ',
+  '1234.5678',
+  '１２３４－５６７８',
+  '\u202A1234\u20135678\u202C',
+])('%j holds the digits 12345678', (typed) => expect(typedDigits(typed)).toBe('12345678'));
 
 test.each(['', ' - ', '1234a678', '1,234', '+1234'])('%j is not a number', (typed) =>
   expect(typedDigits(typed)).toBeNull(),

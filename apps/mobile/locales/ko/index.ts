@@ -14,4 +14,20 @@ import { home } from './home';
 import { history } from './history';
 import { settings } from './settings';
 
-export const ko = { common, signIn, authMethods, pay, topUps, bankAccounts, gifts, merchant, cards, malls, nearby, notifications, home, history, settings };
+export const ko = {
+  common,
+  signIn,
+  authMethods,
+  pay,
+  topUps,
+  bankAccounts,
+  gifts,
+  merchant,
+  cards,
+  malls,
+  nearby,
+  notifications,
+  home,
+  history,
+  settings,
+};

@@ -44,11 +44,9 @@ export const startPush: StartExtension = async () => {
     for (const { to } of pushes)
       (details[to.includes('foreign') ? '@other/app' : '@our/app'] ??= []).push(to);
     if (Object.keys(details).length > 1)
-      return reply
-        .code(400)
-        .send({
-          errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed projects', details }],
-        });
+      return reply.code(400).send({
+        errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed projects', details }],
+      });
 
     const data = pushes.map((push) => {
       if (push.to.includes('unregistered')) return NOT_REGISTERED;

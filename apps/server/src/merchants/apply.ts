@@ -78,17 +78,15 @@ export function apply(
     }
     const merchantId = merchant.id;
     await transaction.insert(licences).values({ merchantId, ...licence });
-    await transaction
-      .insert(employees)
-      .values({
-        id: newId(),
-        merchantId,
-        userId: ownerId,
-        phone: found(owner).phone,
-        role: 'Owner',
-        status: 'Active',
-        createdAt,
-      });
+    await transaction.insert(employees).values({
+      id: newId(),
+      merchantId,
+      userId: ownerId,
+      phone: found(owner).phone,
+      role: 'Owner',
+      status: 'Active',
+      createdAt,
+    });
     return toMerchant(merchant);
   });
 }

@@ -41,14 +41,12 @@ export async function startSession(
         set: { createdAt: devices.createdAt },
       })
       .returning({ deviceId: devices.id });
-    await tx
-      .insert(sessions)
-      .values({
-        id: sessionId,
-        ...device!,
-        generation: 1,
-        expiresAt: later(createdAt, SESSION_LIFE_MS),
-      });
+    await tx.insert(sessions).values({
+      id: sessionId,
+      ...device!,
+      generation: 1,
+      expiresAt: later(createdAt, SESSION_LIFE_MS),
+    });
   });
   return issueTokens(context, { sessionId, generation: 1 });
 }
