@@ -62,6 +62,7 @@ function schemaOf(path: string, route: Route): FastifySchema {
     ...(route.body && { body: route.body }),
     response: {
       ...success,
+      ...(route.mayBePending && { 202: reply }),
       default: {
         description: 'A refusal',
         content: { 'application/problem+json': { schema: problem } },

@@ -15,6 +15,8 @@ export interface Route {
   body?: z.ZodType;
   /** Without `reply` or `download`, the route answers 204. */
   reply?: z.ZodType;
+  /** Answers 202, with the same reply, while the bank has not decided. */
+  mayBePending?: true;
   /** The route takes multipart/form-data; this describes its parts. */
   upload?: string;
   /** The route answers with a file; this describes it. */

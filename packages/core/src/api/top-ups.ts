@@ -91,6 +91,7 @@ const payBackCall = moneyCall.extend({
 
 export const topUpRoutes = {
   'POST /top-ups': {
+    mayBePending: true,
     summary:
       'Buys vouchers from a bank account. Answers 202, Pending, while the bank has not decided. expectedAmount is the charge.',
     access: 'user',
