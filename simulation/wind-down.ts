@@ -2,7 +2,7 @@ import { DAY_MS } from '@voucher/core';
 import type { Stage } from './stage';
 import type { Town } from './town';
 
-/** Brings every record to its final status: the bank is well, holds are decided and payouts are sent. */
+/** Brings every record to its final status: holds are decided and payouts are sent. */
 export async function windDown(stage: Stage, { operator, residents, shops }: Town): Promise<void> {
   await stage.client.clearFaults();
   for (;;) {
@@ -13,6 +13,10 @@ export async function windDown(stage: Stage, { operator, residents, shops }: Tow
   }
   await stage.sandbox.advance(31 * DAY_MS);
   await operator.call('POST /operator/settlement-runs');
+  // Random faults mostly meet top-ups, so the last settlement is refused on purpose.
+  await stage.client.bankFault('decline');
+  await stage.sandbox.advance(DAY_MS);
+  await stage.client.clearFaults();
 
   for (const { id, owner } of shops) {
     const body = { accountId: (await owner.account()).id };
