@@ -24,11 +24,15 @@ export async function signInOperator({
   const signIn = async (): Promise<string> =>
     (await callerOf(transport).call('POST /operator/session', { body: account })).accessToken;
   let token = await signIn();
+  // Calls that find the session ended share one sign-in: many at once would use up its tries.
+  let renewal: { of: string; token: Promise<string> } | undefined;
 
   const caller = callerOf(async <Reply>(route: string, input?: Input) => {
-    const outcome = await transport<Reply>(route, withToken(input, token));
+    const used = token;
+    const outcome = await transport<Reply>(route, withToken(input, used));
     if (outcome.status !== 401) return outcome;
-    token = await signIn();
+    if (renewal?.of !== used) renewal = { of: used, token: signIn() };
+    token = await renewal.token;
     return transport<Reply>(route, withToken(input, token));
   });
   return { ...caller, ...account, token: () => token };
