@@ -23,6 +23,7 @@ export function HomeActions(): ReactElement {
       open: () => navigation.navigate('Tabs', { screen: 'PayQr' }),
     },
     { name: 'gift', icon: 'gift-outline', open: () => navigation.navigate('Gift') },
+    { name: 'malls', icon: 'bag-handle-outline', open: () => navigation.navigate('Malls') },
   ] as const;
 
   return (

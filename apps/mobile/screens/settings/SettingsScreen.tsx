@@ -42,6 +42,11 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigate('BankAccounts')}
           />
           <ListRow
+            icon="card-outline"
+            title={t('settings.cards')}
+            onPress={() => navigate('Cards')}
+          />
+          <ListRow
             icon="gift-outline"
             title={t('settings.gifts')}
             onPress={() => navigate('Gifts')}
