@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createGunzip } from 'node:zlib';
 import Fastify from 'fastify';
 import { z } from 'zod';
-import type { StartExtension } from '../extension';
+import type { Extension } from '../extension';
 import { guardLocalRoutes } from '../local-only';
 
 const KEPT_MESSAGES = 1000;
@@ -21,8 +21,8 @@ const NOT_REGISTERED = {
  * `unregistered` fails in the ticket, `uninstalled` only in the receipt, and `foreign` belongs to
  * another Expo project.
  */
-export const startPush: StartExtension = async () => {
-  let received: ReceivedPush[] = [];
+export async function startPush(): Promise<Extension & { config: { push: { url: string } } }> {
+  const received: ReceivedPush[] = [];
   let outages = 0;
 
   const http = Fastify({ forceCloseConnections: true });
@@ -51,9 +51,10 @@ export const startPush: StartExtension = async () => {
     const data = pushes.map((push) => {
       if (push.to.includes('unregistered')) return NOT_REGISTERED;
       const id = randomUUID();
-      received = [{ ...push, id }, ...received].slice(0, KEPT_MESSAGES);
+      received.push({ ...push, id });
       return { status: 'ok', id };
     });
+    received.splice(0, received.length - KEPT_MESSAGES);
     return { data };
   });
 
@@ -68,7 +69,7 @@ export const startPush: StartExtension = async () => {
   return {
     config: { push: { url: await http.listen({ host: '127.0.0.1', port: 0 }) } },
     serve(api) {
-      api.get('/push', async () => ({ items: received }));
+      api.get('/push', async () => ({ items: received.toReversed() }));
       api.post('/push/faults', async ({ body }, reply) => {
         outages = z.object({ count: z.int().min(0) }).parse(body).count;
         return reply.code(204).send();
@@ -76,4 +77,4 @@ export const startPush: StartExtension = async () => {
     },
     close: () => http.close(),
   };
-};
+}
