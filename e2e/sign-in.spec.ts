@@ -93,6 +93,8 @@ test('a new device needs the password, and a forgotten one is reset', async ({
   await inspect(page, 'new-device');
   await enterPassword(page, user.password);
   await expectHome(page);
+  // Closes the app: left open, it would poll and meet its sign-out at a moment of its own.
+  await page.goto('about:blank');
 
   await world.advance(3_600_000);
   const other = await newPage();
@@ -114,7 +116,7 @@ test('a new device needs the password, and a forgotten one is reset', async ({
   await resetWith('110-234-567890');
   await expectHome(other);
 
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('로그인이 끝났어요')).toBeVisible();
 });
 
