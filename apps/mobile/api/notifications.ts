@@ -35,6 +35,19 @@ export async function markRead(id?: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: ['notifications'] });
 }
 
+export const notificationSettingsQuery = queryOptions({
+  queryKey: ['notificationSettings'],
+  queryFn: () => call('GET /me/notification-settings'),
+  ...keptOffline,
+});
+
+export async function setPromoPushes(promoPushes: boolean): Promise<void> {
+  const saved = await call('PUT /me/notification-settings', { body: { promoPushes } });
+  // A read that began before the change would otherwise land on top of it.
+  await queryClient.cancelQueries(notificationSettingsQuery);
+  queryClient.setQueryData(notificationSettingsQuery.queryKey, saved);
+}
+
 export function registerPushToken(token: string): Promise<void> {
   return call('POST /devices', { body: { token } });
 }

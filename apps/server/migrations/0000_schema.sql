@@ -222,6 +222,11 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "promo_consents" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tickets" (
 	"id" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,

@@ -2,7 +2,7 @@ import type { SameKeys } from '../text/types';
 
 export const ko = {
   title: '공지·혜택 알림',
-  hint: '가입한 모든 사용자의 알림함과 휴대폰으로 보내요.',
+  hint: '모든 사용자의 알림함과 휴대폰으로 보내요. 광고는 수신에 동의한 사용자의 휴대폰에만 울려요.',
   write: '새 알림 쓰기',
   warning: '모든 사용자에게 바로 보내요. 보낸 뒤에는 고치거나 취소할 수 없어요.',
   send: '모두에게 보내기',
@@ -22,7 +22,7 @@ export const ko = {
 
 export const en: SameKeys<typeof ko> = {
   title: 'Announcements',
-  hint: "Sent to every user's inbox and phone.",
+  hint: "Sent to every user's inbox and phone. A promotion is pushed only to those who turned promotions on.",
   write: 'Write an announcement',
   warning: 'This goes to every user at once. It cannot be edited or taken back.',
   send: 'Send to everyone',

@@ -11,6 +11,12 @@ export const notifications: Translation<typeof korean> = {
     title: 'No notifications yet',
     body: 'Payment alerts, announcements and promotions appear here.',
   },
+  promoPushes: {
+    title: 'Promotions (ads)',
+    note: 'Payment alerts come either way',
+    on: 'Promotion alerts turned on, {{at, date}}',
+    off: 'Promotion alerts turned off, {{at, date}}',
+  },
   permission: {
     title: 'Turn on notifications',
     body: 'Learn at once of a payment that you did not make.',

@@ -11,6 +11,12 @@ export const notifications = {
     title: '아직 알림이 없어요',
     body: '결제 알림과 공지, 혜택 소식을 여기에서 볼 수 있어요.',
   },
+  promoPushes: {
+    title: '혜택 알림 (광고)',
+    note: '꺼 두어도 거래 알림은 와요',
+    on: '{{at, date}} 광고 알림 수신에 동의했어요',
+    off: '{{at, date}} 광고 알림 수신을 거부했어요',
+  },
   permission: {
     title: '알림을 켜 주세요',
     body: '내가 하지 않은 결제를 바로 알 수 있어요.',

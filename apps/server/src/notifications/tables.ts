@@ -41,6 +41,12 @@ export const pushTokens = pgTable(
   (t) => [index().on(t.userId), index().on(t.sessionId)],
 );
 
+/** The users who have turned promotion pushes on, and when they did. */
+export const promoConsents = pgTable('promo_consents', {
+  userId: uuid().primaryKey(),
+  createdAt: instant().notNull(),
+});
+
 /** Pushes whose receipts are still to be read. */
 export const pushTickets = pgTable(
   'push_tickets',

@@ -44,6 +44,12 @@ const announcement = z.object({
 });
 export type Announcement = z.infer<typeof announcement>;
 
+const notificationSettings = z.object({
+  promoPushes: z
+    .boolean()
+    .describe('Whether promotions are pushed. Off at first; they reach the inbox either way.'),
+});
+
 export const notificationRoutes = {
   'GET /notifications': {
     summary: "The inbox, newest first, in the given language or else the user's",
@@ -62,6 +68,17 @@ export const notificationRoutes = {
     params: idParams,
   },
   'POST /notifications/read': { summary: 'Marks the whole inbox read', access: 'user' },
+  'GET /me/notification-settings': {
+    summary: 'Which optional pushes the user has agreed to',
+    access: 'user',
+    reply: notificationSettings,
+  },
+  'PUT /me/notification-settings': {
+    summary: 'Turns promotion pushes on or off',
+    access: 'user',
+    body: notificationSettings,
+    reply: notificationSettings,
+  },
   'POST /devices': {
     summary: "Registers this phone's Expo push token, until it signs out",
     access: 'user',
