@@ -13,6 +13,25 @@ CREATE TABLE "bank_accounts" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "card_transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"fingerprint" text,
+	"payment_id" uuid,
+	"decline_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "card_transactions_answer" CHECK (("card_transactions"."payment_id" is null) <> ("card_transactions"."decline_reason" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"masked_pan" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"active" boolean NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cards_fingerprint_unique" UNIQUE("fingerprint")
+);
+--> statement-breakpoint
 CREATE TABLE "budget_payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"idempotency_key" uuid NOT NULL,
@@ -145,6 +164,25 @@ CREATE TABLE "wallets" (
 	"locked_until" timestamp (3) with time zone,
 	"password_reset_at" timestamp (3) with time zone,
 	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "malls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"key_fingerprint" text NOT NULL,
+	"key_issued_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "malls_keyFingerprint_unique" UNIQUE("key_fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"merchant_id" uuid NOT NULL,
+	"order_id" text NOT NULL,
+	"title" text NOT NULL,
+	"price" bigint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
+	"payment_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "employees" (
@@ -398,6 +436,7 @@ CREATE TABLE "transfers" (
 );
 --> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budget_payments" ADD CONSTRAINT "budget_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gift_list_rows" ADD CONSTRAINT "gift_list_rows_list_id_gift_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."gift_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gift_lists" ADD CONSTRAINT "gift_lists_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -406,6 +445,7 @@ ALTER TABLE "gifts" ADD CONSTRAINT "gifts_sender_id_users_id_fk" FOREIGN KEY ("s
 ALTER TABLE "gifts" ADD CONSTRAINT "gifts_recipient_user_id_users_id_fk" FOREIGN KEY ("recipient_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lots" ADD CONSTRAINT "lots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "malls" ADD CONSTRAINT "malls_id_merchants_id_fk" FOREIGN KEY ("id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licences" ADD CONSTRAINT "licences_merchant_id_merchants_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."merchants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -426,6 +466,7 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_account_id_bank_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."bank_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bank_accounts_user_id_created_at_index" ON "bank_accounts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_accounts_user_id_bank_code_number_fingerprint_index" ON "bank_accounts" USING btree ("user_id","bank_code","number_fingerprint") WHERE "bank_accounts"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "budget_payments_company_id_created_at_index" ON "budget_payments" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "gift_lists_company_id_created_at_id_index" ON "gift_lists" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "gift_lists_status_created_at_index" ON "gift_lists" USING btree ("status","created_at") WHERE "gift_lists"."status" <> 'Sent';--> statement-breakpoint
@@ -439,6 +480,8 @@ CREATE INDEX "gifts_expires_at_index" ON "gifts" USING btree ("expires_at") WHER
 CREATE INDEX "entries_owner_id_index" ON "entries" USING btree ("owner_id") WHERE "entries"."account" = 'company';--> statement-breakpoint
 CREATE INDEX "entries_lot_id_index" ON "entries" USING btree ("lot_id") WHERE "entries"."lot_id" is not null;--> statement-breakpoint
 CREATE INDEX "lots_user_id_index" ON "lots" USING btree ("user_id") WHERE "lots"."open";--> statement-breakpoint
+CREATE INDEX "malls_created_at_id_index" ON "malls" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_requests_merchant_id_order_id_index" ON "payment_requests" USING btree ("merchant_id","order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_merchant_id_phone_index" ON "employees" USING btree ("merchant_id","phone") WHERE "employees"."status" <> 'Removed';--> statement-breakpoint
 CREATE INDEX "employees_user_id_index" ON "employees" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "employees_phone_index" ON "employees" USING btree ("phone");--> statement-breakpoint

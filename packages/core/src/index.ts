@@ -10,6 +10,7 @@ export * from './gifts';
 export * from './korean-time';
 export * from './languages';
 export * from './lots';
+export * from './malls';
 export * from './merchant-categories';
 export * from './merchant-code';
 export * from './merchants';

@@ -28,6 +28,7 @@ export const OPERATOR_ACTIONS = [
   'moveMerchant',
   'runSettlements',
   'saveMall',
+  'replaceMallKey',
   'removeMall',
   'announce',
 ] as const;
