@@ -256,7 +256,6 @@ CREATE TABLE "notifications" (
 	"subject" text,
 	"subject_id" uuid,
 	"read" boolean DEFAULT false NOT NULL,
-	"push_due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -265,9 +264,17 @@ CREATE TABLE "promo_consents" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_outbox" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_outbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"notification_ids" uuid[] NOT NULL,
+	"can_wait" boolean NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tickets" (
-	"id" text PRIMARY KEY NOT NULL,
-	"token" text NOT NULL,
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_tickets_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"tickets" json NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -505,7 +512,7 @@ CREATE INDEX "merchants_other_position_index" ON "merchants" USING gist (point("
 CREATE INDEX "promotions_merchant_id_ends_at_index" ON "promotions" USING btree ("merchant_id","ends_at");--> statement-breakpoint
 CREATE INDEX "announcements_created_at_id_index" ON "announcements" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_outbox_index" ON "notifications" USING btree (("type" <> 'Payment'),"push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "push_outbox_can_wait_due_at_index" ON "push_outbox" USING btree ("can_wait","due_at");--> statement-breakpoint
 CREATE INDEX "push_tickets_due_at_index" ON "push_tickets" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint

@@ -2,7 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createLog } from '@voucher/server';
+import type { Books } from '@voucher/server/platform/operation';
 import { createClient, type Client, type User } from '../client';
+import { writeUnlocked } from './write';
 import { startSandbox, type Sandbox, type SandboxOptions } from '../sandbox';
 import { insertShop, type Shop, type ShopPlan } from '../shops';
 
@@ -20,6 +22,8 @@ export interface World extends Client, Pick<Sandbox, 'url' | 'context' | 'advanc
   /** Moves the clock forwards or back, and runs the jobs that are then due. */
   setTime(time: Date | string): Promise<void>;
   runJobs(): Promise<void>;
+  /** Commits writes that need no lock. */
+  write(decide: (books: Books) => void): Promise<void>;
   /** Without `owner`, a new user owns it. */
   addShop(plan?: ShopPlan & { owner?: User }): Promise<Shop>;
   /** What the audit finds wrong with the books. */
@@ -48,6 +52,7 @@ export async function startWorld(options: WorldOptions): Promise<World> {
     now: clock.now,
     setTime: (time) => advance(new Date(time).getTime() - clock.now().getTime()),
     runJobs: () => advance(0),
+    write: (decide) => writeUnlocked(context, decide),
     addShop: async ({ owner, ...plan } = {}) =>
       insertShop(context, owner ?? (await client.signUp({ name: '김사장' })), plan),
     auditProblems: async () =>

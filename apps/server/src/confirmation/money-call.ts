@@ -26,6 +26,6 @@ export function runMoneyCall<Loaded, Made extends { id: string }>(
       key: idempotencyKey,
       admit: (books) => confirm(books, context.keys, caller, auth),
     },
-    { ...operation, request: [operation.target, contents] },
+    { request: [operation.target, contents], ...operation },
   );
 }

@@ -11,7 +11,6 @@ import type { Config } from '../platform/config';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 export const PUSH_BATCH = Expo.pushNotificationChunkSizeLimit;
-export const RECEIPT_BATCH = Expo.pushNotificationReceiptChunkSizeLimit;
 
 const connections = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
 

@@ -9,7 +9,7 @@ import {
   takeFromLots,
   type Leg,
 } from '../ledger/post';
-import type { BulkWrite } from '../platform/changes';
+import { bulkWrite } from '../platform/bulk-write';
 import type { Books } from '../platform/operation';
 import { alertAbout } from './alerts';
 import type { Holder, Holders } from './holders';
@@ -34,14 +34,23 @@ type Progress = Pick<
   'id' | 'status' | 'recipientUserId' | 'returnReason' | 'expiresAt' | 'claimedAt' | 'returnedAt'
 >;
 
-const saveProgress: BulkWrite<Progress> = {
-  name: 'save gift progress',
-  text: `update gifts set status = given.status, recipient_user_id = "recipientUserId", return_reason = "returnReason",
-           expires_at = "expiresAt", claimed_at = "claimedAt", returned_at = "returnedAt"
-         from json_to_recordset($1) as given(id uuid, status text, "recipientUserId" uuid, "returnReason" text,
-           "expiresAt" timestamptz, "claimedAt" timestamptz, "returnedAt" timestamptz)
-         where gifts.id = given.id`,
-};
+const saveProgress = bulkWrite<Progress>(
+  'save gift progress',
+  {
+    id: 'uuid',
+    status: 'text',
+    recipientUserId: 'uuid',
+    returnReason: 'text',
+    expiresAt: 'timestamptz',
+    claimedAt: 'timestamptz',
+    returnedAt: 'timestamptz',
+  },
+  (
+    given,
+  ) => `update gifts set status = given.status, recipient_user_id = "recipientUserId", return_reason = "returnReason",
+       expires_at = "expiresAt", claimed_at = "claimedAt", returned_at = "returnedAt"
+     from ${given} where gifts.id = given.id`,
+);
 
 function advance(books: Books, gift: GiftRow, change: Partial<Progress>): GiftRow {
   if (gift.status !== 'Held' && gift.status !== 'Sent')

@@ -1,5 +1,5 @@
 import { sumOf, type Draw, type LotKind } from '@voucher/core';
-import type { BulkWrite } from '../platform/changes';
+import { bulkWrite } from '../platform/bulk-write';
 import type { Books } from '../platform/operation';
 import { entries, lots, type Account, type Movement } from './tables';
 
@@ -21,21 +21,23 @@ export interface Leg {
   opens?: LotKind;
 }
 
-const changeBalances: BulkWrite<{ id: string; amount: number }> = {
-  name: 'change balances',
-  text: `update wallets set balance = balance + change.amount
-         from (select id, sum(amount)::bigint amount from json_to_recordset($1) as given(id uuid, amount bigint) group by id) change
-         where user_id = change.id`,
-};
+const changeBalances = bulkWrite<{ id: string; amount: number }>(
+  'change balances',
+  { id: 'uuid', amount: 'bigint' },
+  (given) => `update wallets set balance = balance + change.amount
+     from (select id, sum(amount)::bigint amount from ${given} group by id) change
+     where user_id = change.id`,
+);
 
-const changeLots: BulkWrite<LotChange & { id: string }> = {
-  name: 'change lots',
-  text: `update lots set used = lots.used + coalesce(change.used, 0),
-           reserved = lots.reserved + coalesce(change.reserved, 0), refunded = lots.refunded + coalesce(change.refunded, 0)
-         from (select id, sum(used)::bigint used, sum(reserved)::bigint reserved, sum(refunded)::bigint refunded
-               from json_to_recordset($1) as given(id uuid, used bigint, reserved bigint, refunded bigint) group by id) change
-         where lots.id = change.id`,
-};
+const changeLots = bulkWrite<LotChange & { id: string }>(
+  'change lots',
+  { id: 'uuid', used: 'bigint', reserved: 'bigint', refunded: 'bigint' },
+  (given) => `update lots set used = lots.used + coalesce(change.used, 0),
+       reserved = lots.reserved + coalesce(change.reserved, 0), refunded = lots.refunded + coalesce(change.refunded, 0)
+     from (select id, sum(used)::bigint used, sum(reserved)::bigint reserved, sum(refunded)::bigint refunded
+           from ${given} group by id) change
+     where lots.id = change.id`,
+);
 
 /** An entry in an account that has no lots. A positive amount adds to it. */
 export function leg(

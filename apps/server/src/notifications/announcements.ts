@@ -9,9 +9,13 @@ import type { Job } from '../platform/jobs';
 import { PAGE_ROWS, beyondCursor, toPage } from '../platform/paging';
 import { refuse } from '../platform/refused';
 import { onWire } from '../platform/wire';
+import { queuePushes } from './outbox';
 import { announcements } from './tables';
 
 export const USERS_PER_CHUNK = 2000;
+
+const WITH_A_PHONE = `select * from delivered
+  where (select true from push_tokens where user_id = delivered.user_id limit 1)`;
 
 type Draft = ParsedInput<'POST /operator/announcements'>['body'];
 
@@ -81,11 +85,11 @@ export const deliverAnnouncements: Job = {
       const now = clock.now();
       const { rows } = await tx.execute<{ userId: string }>(sql`
         with delivered as (
-          insert into notifications (id, user_id, type, body_ko, body_en, push_due_at, created_at)
-          select gen_random_uuid(), id, ${next.type}, ${next.bodyKo}, ${next.bodyEn},
-            (select ${now}::timestamptz from push_tokens where user_id = users.id limit 1), ${now}
+          insert into notifications (id, user_id, type, body_ko, body_en, created_at)
+          select gen_random_uuid(), id, ${next.type}, ${next.bodyKo}, ${next.bodyEn}, ${now}
           from users where id > ${next.lastUserId} and name is not null order by id limit ${USERS_PER_CHUNK}
-          returning user_id)
+          returning id, user_id, type, created_at),
+        queued as (${sql.raw(queuePushes(WITH_A_PHONE))})
         select user_id "userId" from delivered order by 1`);
       await tx
         .update(announcements)

@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { useWorld } from '../testing/harness';
-import { notificationRow } from './notify';
-import { notifications } from './tables';
+import { notify } from './notify';
 
 const world = await useWorld();
 
 async function userWithNotices(count: number) {
   const user = await world.signUp();
-  const rows = Array.from({ length: count }, (_, n) =>
-    notificationRow(
-      user.id,
-      { type: 'Notice', text: { ko: `공지 ${n}`, en: `Notice ${n}` } },
-      world.now(),
-    ),
-  );
-  await world.db.insert(notifications).values(rows);
+  await world.write((books) => {
+    for (let n = 0; n < count; n++)
+      notify(books, user.id, { type: 'Notice', text: { ko: `공지 ${n}`, en: `Notice ${n}` } });
+  });
   return user;
 }
 const inbox = (user, query = {}) => user.call('GET /notifications', { query });

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, later } from '@voucher/core';
-import { inArray, lte } from 'drizzle-orm';
-import { RECEIPT_BATCH, createPush } from '../gateways/push';
+import { eq, inArray, lte } from 'drizzle-orm';
+import { createPush } from '../gateways/push';
 import type { Job } from '../platform/jobs';
 import { heedFailures } from './push-tokens';
 import { pushTickets } from './tables';
@@ -19,30 +19,26 @@ export const readPushReceipts: Job = {
       .select({ id: pushTickets.id })
       .from(pushTickets)
       .where(lte(pushTickets.dueAt, now))
-      .limit(RECEIPT_BATCH)
+      .limit(1)
       .for('update', { skipLocked: true });
-    const tickets = await db
+    const [request] = await db
       .update(pushTickets)
       .set({ dueAt: later(now, HOUR_MS) })
       .where(inArray(pushTickets.id, due))
       .returning();
-    if (tickets.length === 0) return false;
+    if (!request) return false;
+    const { tickets, createdAt } = request;
 
-    const receipts =
-      (await createPush(config.push, log).receipts(tickets.map(({ id }) => id))) ?? {};
+    const receipts = (await createPush(config.push, log).receipts(tickets.map(([id]) => id))) ?? {};
     await heedFailures(
       context,
-      tickets.flatMap(({ id, token }) => (receipts[id] ? [{ token, outcome: receipts[id] }] : [])),
+      tickets.flatMap(([id, token]) => (receipts[id] ? [{ token, outcome: receipts[id] }] : [])),
     );
-    const over = tickets.filter(
-      ({ id, createdAt }) => receipts[id] || later(createdAt, RECEIPT_LIFE_MS) <= now,
-    );
-    await db.delete(pushTickets).where(
-      inArray(
-        pushTickets.id,
-        over.map(({ id }) => id),
-      ),
-    );
+    const unread = tickets.filter(([id]) => !receipts[id]);
+    const row = eq(pushTickets.id, request.id);
+    await (unread.length > 0 && later(createdAt, RECEIPT_LIFE_MS) > now
+      ? db.update(pushTickets).set({ tickets: unread }).where(row)
+      : db.delete(pushTickets).where(row));
     return true;
   },
 };

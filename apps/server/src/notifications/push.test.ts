@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS, later } from '@voucher/core';
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { useWorld } from '../testing/harness';
-import { notificationRow } from './notify';
+import { notify as notifyIn } from './notify';
 import { sendPushes } from './send-pushes';
-import { notifications, pushTickets, pushTokens } from './tables';
+import { pushOutbox, pushTickets, pushTokens } from './tables';
 
 const world = await useWorld();
 
@@ -17,16 +17,16 @@ async function phone(fate = 'fine', user = undefined) {
 }
 async function notify(user, { type = 'Payment', count = 1, at = world.now() } = {}) {
   const message = { type, text: { ko: '알림', en: 'Alert' } };
-  await world.db
-    .insert(notifications)
-    .values(Array.from({ length: count }, () => notificationRow(user.id, message, at)));
+  await world.write((books) => {
+    for (let n = 0; n < count; n++) notifyIn({ ...books, now: at }, user.id, message);
+  });
 }
 const pushesTo = async ({ token }) =>
   (await world.control('GET /push')).items.filter(({ to }) => to === token);
 const isRegistered = async ({ token }) =>
   (await world.db.$count(pushTokens, eq(pushTokens.token, token))) === 1;
 const outage = (count: number) => world.control('POST /push/faults', { body: { count } });
-const outboxSize = () => world.db.$count(notifications, isNotNull(notifications.pushDueAt));
+const outboxSize = () => world.db.$count(pushOutbox);
 
 afterEach(() => outage(0));
 

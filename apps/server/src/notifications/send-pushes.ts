@@ -1,17 +1,15 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS, later, type Language } from '@voucher/core';
+import { MINUTE_MS, SECOND_MS, later, type Language } from '@voucher/core';
 import type { Notification, PushData } from '@voucher/core/api';
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ExpoPushMessage } from 'expo-server-sdk';
 import { PUSH_BATCH, createPush } from '../gateways/push';
-import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
 import type { Job } from '../platform/jobs';
 import { bodyIn } from './inbox';
+import { endLease, leaseOutbox } from './outbox';
 import { failureOf, heedFailures } from './push-tokens';
-import { notifications, pushTickets } from './tables';
+import { pushTickets } from './tables';
 
-const LEASED_ROWS = 500;
-/** After this, an alert is no news. It stays in the inbox. */
-const GIVE_UP_MS = DAY_MS;
 /** Expo's advice on how long a receipt may take. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
@@ -30,28 +28,16 @@ type DuePush = PushData &
     token: string;
   };
 
-/**
- * Gives one row for each token to push to, and null when nothing is due. Payment alerts go ahead of
- * an announcement's backlog. The lease is also the back-off: it lasts as long as the notification
- * is old, from two minutes to thirty.
- */
-async function leaseDue({ db, clock }: Context): Promise<DuePush[] | null> {
-  const now = sql`${clock.now()}::timestamptz`;
-  const { rows } = await db.execute<{ pushes: DuePush[]; leased: number }>(sql`
-    with leased as (
-      update notifications n set push_due_at = case
-        when created_at > ${later(clock.now(), -GIVE_UP_MS)} and exists (select from push_tokens t where t.user_id = n.user_id)
-        then ${now} + least(greatest(${now} - created_at, interval '2 minutes'), interval '30 minutes') end
-      where id = any(array(
-        select id from notifications where push_due_at <= ${now}
-        order by type <> 'Payment', push_due_at limit ${LEASED_ROWS} for update skip locked))
-      returning *)
-    select (select count(*) from leased) leased, to_json(array(
-      select push from (
-        select n.id, type, body_ko "bodyKo", body_en "bodyEn", subject, subject_id "subjectId", language, token
-        from leased n join push_tokens t using (user_id) join users u on u.id = n.user_id
-        where push_due_at is not null order by type <> 'Payment', n.created_at, n.id) push)) pushes`);
-  return rows[0]!.leased > 0 ? rows[0]!.pushes : null;
+/** One row for each token to push to. The subqueries keep it to index probes, whatever the statistics say. */
+async function readPushes(db: Db, notificationIds: string[]): Promise<DuePush[]> {
+  const { rows } = await db.execute<DuePush & Record<string, unknown>>(sql`
+    select id, type, body_ko "bodyKo", body_en "bodyEn", subject, subject_id "subjectId",
+      (select language from users where id = n.user_id), token
+    from unnest(${sql.param(notificationIds)}::uuid[]) asked,
+      lateral (select * from notifications where id = asked limit 1) n,
+      lateral (select token from push_tokens where user_id = n.user_id offset 0) phones
+    order by type <> 'Payment', created_at, id`);
+  return rows;
 }
 
 function messageOf(push: DuePush): ExpoPushMessage & { to: string } {
@@ -62,7 +48,8 @@ function messageOf(push: DuePush): ExpoPushMessage & { to: string } {
     body: bodyIn(language, push),
     data: { id, subject, subjectId } satisfies PushData,
     channelId: 'default',
-    ...(type === 'Payment' && { priority: 'high', sound: 'default' }),
+    priority: type === 'Payment' ? 'high' : undefined,
+    sound: type === 'Payment' ? 'default' : undefined,
   };
 }
 
@@ -72,8 +59,9 @@ export const sendPushes: Job = {
   everyMs: SECOND_MS,
   async run(context) {
     const { db, clock, config, log } = context;
-    const due = await leaseDue(context);
-    if (!due) return false;
+    const lease = await leaseOutbox(context);
+    if (!lease) return false;
+    const due = await readPushes(db, lease.notificationIds);
 
     const push = createPush(config.push, log);
     const unsent = new Set(due);
@@ -90,20 +78,19 @@ export const sendPushes: Job = {
       for (const one of outcomes)
         if (failureOf(one) !== 'MessageRateExceeded') unsent.delete(one.sent);
       const dueAt = later(clock.now(), RECEIPT_DELAY_MS);
-      const accepted = outcomes.flatMap(({ token, outcome }) =>
-        outcome.status === 'ok' ? [{ id: outcome.id, token, dueAt, createdAt: clock.now() }] : [],
+      const accepted = outcomes.flatMap(({ token, outcome }): [string, string][] =>
+        outcome.status === 'ok' ? [[outcome.id, token]] : [],
       );
-      if (accepted.length > 0) await db.insert(pushTickets).values(accepted);
+      if (accepted.length > 0)
+        await db.insert(pushTickets).values({ tickets: accepted, dueAt, createdAt: clock.now() });
       await heedFailures(context, outcomes);
     }
 
-    const waiting = new Set([...unsent].map(({ id }) => id));
-    const finished = due.map(({ id }) => id).filter((id) => !waiting.has(id));
-    if (finished.length > 0)
-      await db
-        .update(notifications)
-        .set({ pushDueAt: null })
-        .where(inArray(notifications.id, finished));
+    await endLease(
+      db,
+      lease,
+      [...unsent].map(({ id }) => id),
+    );
     return true;
   },
 };

@@ -1,10 +1,9 @@
 import type { Announcement, Notification } from '@voucher/core/api';
-import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 import { sessions } from '../sign-in/tables';
 
-/** The inbox, and the outbox for push. */
+/** The inbox. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -17,15 +16,23 @@ export const notifications = pgTable(
     subject: text().$type<NonNullable<Notification['subject']>>(),
     subjectId: uuid(),
     read: boolean().notNull().default(false),
-    pushDueAt: instant(),
     createdAt: instant().notNull(),
   },
-  (t) => [
-    index().on(t.userId, t.createdAt, t.id),
-    index('notifications_outbox_index')
-      .on(sql`(${t.type} <> 'Payment')`, t.pushDueAt)
-      .where(sql`${t.pushDueAt} is not null`),
-  ],
+  (t) => [index().on(t.userId, t.createdAt, t.id)],
+);
+
+/** Notifications that commit together share a row, so that pushing them costs no write for each. */
+export const pushOutbox = pgTable(
+  'push_outbox',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    notificationIds: uuid().array().notNull(),
+    /** False for payment alerts. */
+    canWait: boolean().notNull(),
+    dueAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index().on(t.canWait, t.dueAt)],
 );
 
 /** A token ends with its session, so a signed-out phone gets no alerts. */
@@ -47,12 +54,12 @@ export const promoConsents = pgTable('promo_consents', {
   createdAt: instant().notNull(),
 });
 
-/** Pushes whose receipts are still to be read. */
+/** Requests to Expo whose receipts are still to be read. */
 export const pushTickets = pgTable(
   'push_tickets',
   {
-    id: text().primaryKey(),
-    token: text().notNull(),
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    tickets: json().$type<[id: string, token: string][]>().notNull(),
     dueAt: instant().notNull(),
     createdAt: instant().notNull(),
   },

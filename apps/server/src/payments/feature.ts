@@ -16,10 +16,18 @@ export const paymentsFeature: Feature = {
 
     serve('POST /payments', async ({ caller, body }) => {
       const { userId } = caller;
+      const { price, expectedAmount, idempotencyKey } = body;
       const { id, made } = await runMoneyCall(context, caller, body, {
         lane: 'payments',
         load: (reader) => loadPurchase(reader, userId, body),
-        decide: (books, facts) => decidePurchase(books, facts, { ...body, userId, channel: 'QR' }),
+        decide: (books, facts) =>
+          decidePurchase(books, facts, {
+            userId,
+            channel: 'QR',
+            price,
+            expectedAmount,
+            idempotencyKey,
+          }),
       });
       return refuseIfHeld(made ?? (await readPayment(context.db, userId, id)));
     });

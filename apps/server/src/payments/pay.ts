@@ -1,4 +1,5 @@
 import {
+  PAYMENT_BURST_LIMIT,
   PAYMENT_BURST_WINDOW_MS,
   checkBalance,
   checkExpectedAmount,
@@ -7,6 +8,7 @@ import {
   planDraws,
   quotePrice,
   screenPayment,
+  screenedSince,
   type Lot,
 } from '@voucher/core';
 import type { Payment } from '@voucher/core/api';
@@ -36,16 +38,16 @@ export interface Purchase extends Pick<Payment, 'userId' | 'channel' | 'price' |
 export type PurchaseFacts = [
   shop: Shop,
   lots: Lot[],
-  recent: { count: number }[],
+  recent: Pick<PaymentRow, 'createdAt'>[],
   allowance: ResetAllowance,
 ];
 
-const recentPayments: Lookup<{ count: number }> = {
+const recentPayments: Lookup<Pick<PaymentRow, 'createdAt'>> = {
   name: 'recent payments',
-  text: `select user_id as key,
-           (select count(*) from payments where user_id = w.user_id
-              and created_at > greatest($2::timestamptz - interval '${PAYMENT_BURST_WINDOW_MS} ms', reviewed_at)) count
-         from wallets w where user_id = any($1::uuid[])`,
+  text: `select asked as key, created_at "createdAt" from unnest($1::uuid[]) asked,
+           lateral (select created_at from payments
+                    where user_id = asked and created_at > $2::timestamptz - interval '${PAYMENT_BURST_WINDOW_MS} ms'
+                    order by created_at desc limit ${PAYMENT_BURST_LIMIT}) recent`,
 };
 
 export function loadPurchase(
@@ -64,7 +66,7 @@ export function loadPurchase(
 /** Makes an Approved or a Held payment, or refuses. */
 export function decidePurchase(
   books: Books,
-  [shop, lots, [recent], allowance]: PurchaseFacts,
+  [shop, lots, recent, allowance]: PurchaseFacts,
   purchase: Purchase,
 ): Payment {
   const { userId, channel, idempotencyKey } = purchase;
@@ -78,7 +80,8 @@ export function decidePurchase(
       checkResetAllowance(allowance, amount),
   );
 
-  const rule = screenPayment(recent!.count);
+  const since = screenedSince(books.now, PAYMENT_BURST_WINDOW_MS, wallet.reviewedAt);
+  const rule = screenPayment(recent.filter(({ createdAt }) => createdAt > since).length);
   const payment: PaymentRow = {
     id: newId(),
     userId,

@@ -9,7 +9,7 @@ import { payments } from './tables';
 export type PaymentRow = typeof payments.$inferSelect;
 
 export function toPayment(row: PaymentRow, merchantName: string): Payment {
-  return { ...onWire(row), merchantName, price: row.amount + row.promoDiscount };
+  return Object.assign(onWire(row), { merchantName, price: row.amount + row.promoDiscount });
 }
 
 export async function readPayment(db: Queries, userId: string, id: string): Promise<Payment> {

@@ -1,16 +1,7 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { QueryConfig } from 'pg';
+import { bulkInsert, type BulkWrite } from './bulk-write';
 import type { Db } from './database';
-
-/** A prepared statement that writes many rows, which it takes as one JSON array in `$1`. */
-export interface BulkWrite<Row> {
-  name: string;
-  text: string;
-  /** Only carries the type. */
-  row?: Row;
-}
 
 export type Statement = (db: Db) => { toSQL(): { sql: string; params: unknown[] } };
 
@@ -20,30 +11,15 @@ export type Change =
   | { bulk: BulkWrite<unknown>; row: unknown }
   | { statement: Statement };
 
-const inserts = new Map<PgTable, BulkWrite<object> & { defaults: object }>();
+const inserts = new Map<PgTable, BulkWrite<unknown>>();
 
-function insertInto(table: PgTable): BulkWrite<object> & { defaults: object } {
-  if (!inserts.has(table)) {
-    const columns = Object.entries(getTableColumns(table)).filter(
-      ([, column]) => !column.generated && !column.generatedIdentity,
-    );
-    const names = columns.map(([key]) => `"${toSnakeCase(key)}"`);
-    const fields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
-    inserts.set(table, {
-      name: `insert into ${getTableName(table)}`,
-      text: `insert into "${getTableName(table)}" (${names.join()}) select * from json_to_recordset($1) as given(${fields.join()})`,
-      defaults: Object.fromEntries(
-        columns
-          .filter(([, column]) => column.hasDefault)
-          .map(([key, column]) => [key, column.default]),
-      ),
-    });
-  }
+function insertInto(table: PgTable): BulkWrite<unknown> {
+  if (!inserts.has(table)) inserts.set(table, bulkInsert(table));
   return inserts.get(table)!;
 }
 
 /** One query for each table's inserts, then one for each bulk write, then the statements in order. */
-export function toQueries(changes: readonly Change[], db: () => Db): QueryConfig[] {
+export function toQueries(changes: readonly Change[], db: Db): QueryConfig[] {
   const insertRows = new Map<BulkWrite<unknown>, unknown[]>();
   const bulkRows = new Map<BulkWrite<unknown>, unknown[]>();
   const statements: QueryConfig[] = [];
@@ -53,19 +29,14 @@ export function toQueries(changes: readonly Change[], db: () => Db): QueryConfig
 
   for (const change of changes) {
     if ('table' in change) {
-      const insert = insertInto(change.table);
-      add(insertRows, insert, { ...insert.defaults, ...change.row });
+      add(insertRows, insertInto(change.table), change.row);
     } else if ('bulk' in change) {
       add(bulkRows, change.bulk, change.row);
     } else {
-      const { sql, params } = change.statement(db()).toSQL();
+      const { sql, params } = change.statement(db).toSQL();
       statements.push({ text: sql, values: params });
     }
   }
-  const grouped = [...insertRows, ...bulkRows].map(([{ name, text }, rows]) => ({
-    name,
-    text,
-    values: [JSON.stringify(rows)],
-  }));
+  const grouped = [...insertRows, ...bulkRows].map(([write, rows]) => write.queryFor(rows));
   return [...grouped, ...statements];
 }

@@ -2,13 +2,10 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { answerError, sendProblem } from './problems';
+import { compileSchemas } from './schemas';
 
 const BODY_LIMIT_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -34,8 +31,7 @@ export async function createHttp(
   });
   await prepare?.(http);
   await http.register(multipart);
-  http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  compileSchemas(http);
   http.setErrorHandler(answerError);
   http.all('/api/*', { schema: { hide: true } }, (_, reply) =>
     sendProblem(reply, { code: 'NOT_FOUND' }),

@@ -76,15 +76,23 @@ export async function runKeyed<Loaded, Made extends { id: string }>(
       const objection = admit?.(books);
       if (objection) return objection;
 
-      const row = { userId, key, fingerprint, createdAt: books.now };
+      const store = (recordId: string | null, refusal: Refusal | null): void =>
+        books.insert(idempotencyKeys, {
+          userId,
+          key,
+          fingerprint,
+          recordId,
+          refusal,
+          createdAt: books.now,
+        });
       try {
         if (load.status === 'rejected') throw load.reason;
         const made = books.attempt(() => operation.decide(books, load.value));
-        books.insert(idempotencyKeys, { ...row, recordId: made.id });
+        store(made.id, null);
         return { id: made.id, made };
       } catch (error) {
         if (!(error instanceof Refused)) throw error;
-        books.insert(idempotencyKeys, { ...row, refusal: error.refusal });
+        store(null, error.refusal);
         return error.refusal;
       }
     },

@@ -1,6 +1,7 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { wallets } from '../ledger/tables';
-import type { BulkWrite, Statement } from './changes';
+import type { BulkWrite } from './bulk-write';
+import type { Statement } from './changes';
 import type { Queries } from './database';
 import type { Find } from './lookups';
 

@@ -1,22 +1,18 @@
 import cluster from 'node:cluster';
 import { existsSync } from 'node:fs';
-import helmet from '@fastify/helmet';
 import { createLog } from '../platform/log';
 import { serveSites } from '../static-sites/serve';
 import { listen } from './listen';
 import { measureBacklog, measureRequests, serveMetrics } from './metrics';
 import { migrateProduction, openServer } from './open';
+import { addSecurityHeaders } from './security-headers';
 import type { Settings } from './settings';
 import { closeOnSignal, endConnectionsWhenClosing } from './shutdown';
 import { startWorkers, type Running } from './workers';
 
 async function startServer(settings: Settings, consoleSite: string): Promise<Running> {
-  const { http, context, jobs, close } = await openServer(settings, async (http) => {
-    await http.register(helmet, { frameguard: { action: 'deny' } });
-    http.addHook('onRequest', (_request, reply, done) => {
-      reply.header('cache-control', 'no-store');
-      done();
-    });
+  const { http, context, jobs, close } = await openServer(settings, (http) => {
+    addSecurityHeaders(http);
     measureRequests(http);
     endConnectionsWhenClosing(http);
   });

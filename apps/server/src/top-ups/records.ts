@@ -10,7 +10,7 @@ import type { TopUp } from '@voucher/core/api';
 import { eq } from 'drizzle-orm';
 import { isUsable, type AccountRow } from '../bank-accounts/records';
 import { loadLots } from '../ledger/reads';
-import type { BulkWrite } from '../platform/changes';
+import { bulkWrite } from '../platform/bulk-write';
 import type { Context } from '../platform/context';
 import type { Lookup } from '../platform/lookups';
 import type { Books, Reader } from '../platform/operation';
@@ -62,13 +62,13 @@ export async function loadTopUp(
   };
 }
 
-const updateTopUps: BulkWrite<TopUpChange & { id: string }> = {
-  name: 'update top-ups',
-  text: `update top_ups set status = given.status, failure_reason = given."failureReason",
-           completed_at = coalesce(given."completedAt", completed_at)
-         from json_to_recordset($1) as given(id uuid, status text, "failureReason" text, "completedAt" timestamptz)
-         where top_ups.id = given.id`,
-};
+const updateTopUps = bulkWrite<TopUpChange & { id: string }>(
+  'update top-ups',
+  { id: 'uuid', status: 'text', failureReason: 'text', completedAt: 'timestamptz' },
+  (given) => `update top_ups set status = given.status, failure_reason = "failureReason",
+       completed_at = coalesce("completedAt", completed_at)
+     from ${given} where top_ups.id = given.id`,
+);
 
 export function updateTopUp(books: Books, id: string, change: TopUpChange): void {
   books.writeBulk(updateTopUps, { id, ...change });

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS, later } from '@voucher/core';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { accountsEver, updateAccount } from '../bank-accounts/records';
 import type { BankReply, TransferRefusal } from '../gateways/bank';
-import type { BulkWrite } from '../platform/changes';
+import { bulkWrite } from '../platform/bulk-write';
 import type { Context } from '../platform/context';
 import type { Job } from '../platform/jobs';
 import type { Lookup } from '../platform/lookups';
@@ -20,11 +20,12 @@ const statuses: Lookup<Pick<Transfer, 'status'>> = {
   text: 'select id as key, status from transfers where id = any($1::text[])',
 };
 
-const endTransfers: BulkWrite<Pick<Transfer, 'id' | 'status' | 'refusal'>> = {
-  name: 'end transfers',
-  text: `update transfers set status = given.status, refusal = given.refusal
-         from json_to_recordset($1) as given(id text, status text, refusal text) where transfers.id = given.id`,
-};
+const endTransfers = bulkWrite<Pick<Transfer, 'id' | 'status' | 'refusal'>>(
+  'end transfers',
+  { id: 'text', status: 'text', refusal: 'text' },
+  (given) =>
+    `update transfers set status = given.status, refusal = given.refusal from ${given} where transfers.id = given.id`,
+);
 
 /** After a first attempt it asks before it sends, and only ever sends the same id. */
 async function askBank(
