@@ -16,7 +16,7 @@ function serveSales(serve: Serve, context: Context): void {
   const { db, clock } = context;
   serve('GET /me/merchants/:id/today', async ({ caller, params: { id } }) => {
     const { role } = await admitEmployee(db, caller.userId, id);
-    return readToday(db, { role, now: clock.now() }, id);
+    return readToday(context.find, { role, now: clock.now() }, id);
   });
   serve('GET /me/merchants/:id/sales', async ({ caller, params: { id }, query }) => {
     const { role } = await admitEmployee(db, caller.userId, id);

@@ -1,6 +1,6 @@
 import { readPhone, tidyLine, typedDigits } from '@voucher/core';
 import type { Page, ParsedInput, ReviewedMerchant } from '@voucher/core/api';
-import { and, asc, desc, eq, inArray, like, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, like, or, type SQL } from 'drizzle-orm';
 import { notify } from '../notifications/notify';
 import { logActionIn } from '../operators/action-log';
 import type { Context } from '../platform/context';
@@ -85,16 +85,10 @@ function matching(db: Queries, search: string): SQL | undefined {
     eq(merchants.bizRegNo, digits),
     eq(merchants.merchantCode, digits),
   );
-  // Some registration numbers also read as mobile numbers.
-  return phone
-    ? or(
-        byShop,
-        inArray(
-          merchants.ownerId,
-          db.select({ id: users.id }).from(users).where(eq(users.phone, phone)),
-        ),
-      )
-    : byShop;
+  if (!phone) return byShop;
+  // Some registration numbers also read as mobile numbers. With `in`, no index could serve the `or`.
+  const owner = db.select({ id: users.id }).from(users).where(eq(users.phone, phone));
+  return or(byShop, eq(merchants.ownerId, owner));
 }
 
 export function findMerchants(

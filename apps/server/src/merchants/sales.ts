@@ -7,18 +7,21 @@ import {
   startOfDay,
 } from '@voucher/core';
 import type { MoneyCall, Page, Sale, TodaysSales } from '@voucher/core/api';
-import { and, count, desc, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, type SQL } from 'drizzle-orm';
 import { runMoneyCall } from '../confirmation/money-call';
 import { cancelPayment, loadStoredPayment, payerOf } from '../payments/conclude';
 import type { PaymentRow } from '../payments/records';
 import { payments } from '../payments/tables';
 import type { Context } from '../platform/context';
 import type { Queries } from '../platform/database';
+import type { Find, Lookup } from '../platform/lookups';
 import { PAGE_ROWS, beyondCursor, toPage } from '../platform/paging';
 import { ensure, found } from '../platform/refused';
 import { onWire } from '../platform/wire';
 import type { Caller } from '../sign-in/guard';
 import { admitEmployee, admitOwner } from './access';
+
+type SaleRow = Pick<PaymentRow, (keyof Sale & keyof PaymentRow) | 'settlementId'>;
 
 interface Viewer {
   role: 'Owner' | 'Staff';
@@ -32,7 +35,7 @@ function visibleTo({ role, now }: Viewer): SQL {
     : gte(payments.approvedAt, startOfDay(now));
 }
 
-function toSale(row: PaymentRow, { role, now }: Viewer): Sale {
+function toSale(row: SaleRow, { role, now }: Viewer): Sale {
   return {
     ...onWire(row),
     approvedAt: row.approvedAt!.toISOString(),
@@ -41,26 +44,18 @@ function toSale(row: PaymentRow, { role, now }: Viewer): Sale {
   };
 }
 
-function newestSales(db: Queries, where: SQL | undefined, limit: number): Promise<PaymentRow[]> {
-  return db
-    .select()
-    .from(payments)
-    .where(where)
-    .orderBy(desc(payments.approvedAt), desc(payments.id))
-    .limit(limit);
-}
-
 export async function listSales(
   db: Queries,
   viewer: Viewer,
   scope: SQL | undefined,
   cursor?: string,
 ): Promise<Page<Sale>> {
-  const rows = await newestSales(
-    db,
-    and(scope, visibleTo(viewer), beyondCursor(cursor, payments.approvedAt, payments.id)),
-    PAGE_ROWS,
-  );
+  const rows = await db
+    .select()
+    .from(payments)
+    .where(and(scope, visibleTo(viewer), beyondCursor(cursor, payments.approvedAt, payments.id)))
+    .orderBy(desc(payments.approvedAt), desc(payments.id))
+    .limit(PAGE_ROWS);
   return toPage(
     rows,
     (row) => row.approvedAt!,
@@ -68,22 +63,32 @@ export async function listSales(
   );
 }
 
-/** Reads only today's range of the shop's index, however long its history is. */
+/** A key is a shop's id and the start of a day. A shop with no sale since then has no row. */
+const salesSince: Lookup<SaleRow & Pick<TodaysSales, 'total' | 'count'>> = {
+  name: 'sales since',
+  text: `select asked as key, latest.*, totals.*
+         from (select asked, split_part(asked, ' ', 1)::uuid shop, split_part(asked, ' ', 2)::timestamptz since
+               from unnest($1::text[]) asked) keys,
+           lateral (select id, merchant_id "merchantId", channel, amount, promo_discount "promoDiscount", status,
+                      settlement_id "settlementId", approved_at "approvedAt", ended_at "endedAt"
+                    from payments where merchant_id = shop and approved_at >= since
+                    order by approved_at desc, id desc limit 1) latest,
+           lateral (select coalesce(sum(amount), 0) total, count(*) from payments
+                    where merchant_id = shop and approved_at >= since and status = 'Approved') totals`,
+};
+
+/** Every open Merchant Home polls this. It reads only today's range of the shop's index. */
 export async function readToday(
-  db: Queries,
+  find: Find,
   viewer: Viewer,
   merchantId: string,
 ): Promise<TodaysSales> {
   const { now } = viewer;
-  const today = and(eq(payments.merchantId, merchantId), gte(payments.approvedAt, startOfDay(now)));
-  const [latest] = await newestSales(db, today, 1);
-  const [totals] = await db
-    .select({ total: sql`coalesce(sum(${payments.amount}), 0)`.mapWith(Number), count: count() })
-    .from(payments)
-    .where(and(today, eq(payments.status, 'Approved')));
+  const [latest] = await find(salesSince, `${merchantId} ${startOfDay(now).toISOString()}`);
   return {
-    ...totals!,
     day: koreanDay(now),
+    total: latest?.total ?? 0,
+    count: latest?.count ?? 0,
     latest: latest ? toSale(latest, viewer) : null,
     latestIsNew: latest !== undefined && latest.approvedAt! > later(now, -MINUTE_MS),
   };

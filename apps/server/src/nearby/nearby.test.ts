@@ -93,11 +93,13 @@ describe('in a crowded market', () => {
     expect(shop.promotions.map(({ title }) => title)).toEqual(['running']);
   });
 
-  test('paging meets every stall once, also where they share a name and a position', async () => {
+  test('paging meets every stall once, also where they share a name and a position, and a district name spans provinces', async () => {
     const ids = [];
     for (let stall = 0; stall < 70; stall++) {
       const lat = 37.5 + (stall % 3) / 1000;
-      ids.push((await addShop({ name: '노점', district: '송파구', category: 'other', lat })).id);
+      const province = stall % 2 ? '서울' : '대전';
+      const plan = { name: '노점', province, district: '송파구', category: 'other', lat };
+      ids.push((await addShop(plan)).id);
     }
     for (const query of [
       { ...here, category: 'other' },

@@ -23,19 +23,25 @@ function after(order: SQL, cursor: string | undefined): SQL {
 /** The ids of one page. Each plan reads about a page of an index, or one district's shops. */
 function pageIds({ lat, lng, category, district, cursor }: MerchantSearch): SQL {
   const area = district ? readDistrict(district) : undefined;
+  const listed = and(sql`status = 'Approved'`, category && eq(merchants.category, category));
+
+  if (lat === undefined || lng === undefined) {
+    const order = sql`province, district, name, id`;
+    const page = (where?: SQL): SQL =>
+      sql`select ${order} from merchants where ${and(listed, where, after(order, cursor))} order by ${order} limit ${PAGE_ROWS}`;
+    if (!area) return page();
+    // A page from each province: given them all at once, the planner walks the whole index.
+    return sql`
+      select id from unnest(${sql.param(area.provinces)}::text[]) asked,
+        lateral (${page(sql`province = asked and district = ${area.district}`)}) found
+      order by ${order} limit ${PAGE_ROWS}`;
+  }
+
   const wanted = and(
-    sql`status = 'Approved'`,
-    category && eq(merchants.category, category),
+    listed,
     area &&
       and(inArray(merchants.province, [...area.provinces]), eq(merchants.district, area.district)),
   );
-
-  if (lat === undefined || lng === undefined) {
-    // `|| ''` has the district's shops fetched and sorted, where the planner would walk the whole index.
-    const order = area ? sql`province || '', name, id` : sql`province, district, name, id`;
-    return sql`select id from merchants where ${wanted} and ${after(order, cursor)} order by ${order} limit ${PAGE_ROWS}`;
-  }
-
   // `+ 0` keeps the position index out: it would pass every nearer shop on its way to a far district.
   const distance = area ? sql`${degreesFrom(lat, lng)} + 0` : degreesFrom(lat, lng);
   // That index orders by distance alone, so all who tie for the last place are read and then sorted.

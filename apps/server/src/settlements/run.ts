@@ -21,6 +21,7 @@ const CHUNK_SHOPS = 500;
 
 type Settled = typeof settlements.$inferSelect;
 type Stamped = Omit<Settled, 'fees' | 'netPaid' | 'createdAt'>;
+type Shop = { id: string; ownerId: string };
 type Payee = { ownerId: string; account: typeof bankAccounts.$inferSelect | null };
 
 function dueBy(cutoff: Date): SQL {
@@ -44,6 +45,24 @@ export async function readDue({
     .from(payments)
     .where(dueBy(startOfDay(clock.now())));
   return due!;
+}
+
+/** Walks the unsettled payments, so a shop with nothing due costs nothing and its owner is not locked. */
+function nextShopsDue(db: Queries, after: string, cutoff: Date): Promise<Shop[]> {
+  // The settlement is null in every row. Naming it lets the index give the order.
+  const { settlementId, merchantId } = payments;
+  const due = db
+    .selectDistinct({ settlementId, merchantId })
+    .from(payments)
+    .where(and(dueBy(cutoff), gt(merchantId, after)))
+    .orderBy(settlementId, merchantId)
+    .limit(CHUNK_SHOPS)
+    .as('due');
+  return db
+    .select({ id: merchants.id, ownerId: merchants.ownerId })
+    .from(due)
+    .innerJoin(merchants, eq(merchants.id, due.merchantId))
+    .orderBy(merchants.id);
 }
 
 /** Stamps and sums in one statement, so that a settlement pays for exactly the rows that it took. */
@@ -104,7 +123,7 @@ function settle(
 /** The owners' wallets are locked, so that no account is deleted or picked while it decides. */
 function settleChunk(
   { runner }: Context,
-  shops: { id: string; ownerId: string }[],
+  shops: Shop[],
   cutoff: Date,
   feeRateBps: number,
 ): Promise<Settled[]> {
@@ -138,12 +157,7 @@ export async function runSettlements(context: Context, operatorId: string): Prom
 
   const run = { merchantCount: 0, paymentCount: 0, grossSales: 0, fees: 0, netPaid: 0 };
   for (let after: string = NIL; ;) {
-    const shops = await db
-      .select({ id: merchants.id, ownerId: merchants.ownerId })
-      .from(merchants)
-      .where(gt(merchants.id, after))
-      .orderBy(merchants.id)
-      .limit(CHUNK_SHOPS);
+    const shops = await nextShopsDue(db, after, cutoff);
     if (shops.length === 0) return run;
     for (const settled of await settleChunk(context, shops, cutoff, feeRateBps)) {
       run.merchantCount++;

@@ -1,7 +1,7 @@
 import { MONTHLY_TOP_UP_LIMIT_WON, bpsToFraction } from '@voucher/core';
 import type { Lookup } from '../platform/lookups';
 import type { Feature } from '../platform/serve';
-import { monthTopUp } from '../top-ups/monthly-total';
+import { loadMonthTopUp } from '../top-ups/monthly-total';
 
 interface Standing {
   balance: number;
@@ -18,11 +18,11 @@ const standings: Lookup<Standing> = {
 };
 
 export const walletFeature: Feature = {
-  routes(serve, { db, find, clock }) {
+  routes(serve, { find, clock }) {
     serve('GET /wallet', async ({ caller: { userId } }) => {
       const [[standing], month] = await Promise.all([
         find(standings, userId),
-        monthTopUp(db, userId, clock.now()),
+        loadMonthTopUp({ find, now: clock.now() }, userId),
       ]);
       return {
         ...standing!,
