@@ -27,13 +27,17 @@ function pageIds({ lat, lng, category, district, cursor }: MerchantSearch): SQL 
 
   if (lat === undefined || lng === undefined) {
     const order = sql`province, district, name, id`;
-    const page = (where?: SQL): SQL =>
-      sql`select ${order} from merchants where ${and(listed, where, after(order, cursor))} order by ${order} limit ${PAGE_ROWS}`;
-    if (!area) return page();
+    const page = (...where: SQL[]): SQL =>
+      sql`select ${order} from merchants where ${and(listed, ...where)} order by ${order} limit ${PAGE_ROWS}`;
+    if (!area) return page(after(order, cursor));
     // A page from each province: given them all at once, the planner walks the whole index.
+    // `|| ''` keeps the cursor out of the index, where it would run the scan past the district's end.
+    const ofProvince = page(
+      sql`province = asked and district = ${area.district}`,
+      after(sql`province || '', name, id`, cursor),
+    );
     return sql`
-      select id from unnest(${sql.param(area.provinces)}::text[]) asked,
-        lateral (${page(sql`province = asked and district = ${area.district}`)}) found
+      select id from unnest(${sql.param(area.provinces)}::text[]) asked, lateral (${ofProvince}) found
       order by ${order} limit ${PAGE_ROWS}`;
   }
 
