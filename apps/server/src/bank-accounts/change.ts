@@ -1,5 +1,5 @@
 import type { BankAccount, ParsedInput } from '@voucher/core/api';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { refuse } from '../platform/refused';
 import { topUps } from '../top-ups/tables';
@@ -39,7 +39,8 @@ export function deleteAccount({ runner }: Context, userId: string, id: string): 
         db
           .select({ id: transfers.id })
           .from(transfers)
-          .where(and(eq(transfers.accountId, id), eq(transfers.status, 'Pending')))
+          // A literal, so that the runner's generic plan can use the index on pending transfers.
+          .where(and(eq(transfers.accountId, id), sql`${transfers.status} = 'Pending'`))
           .limit(1),
         db
           .select({ id: topUps.id })

@@ -1,6 +1,6 @@
 import { MAX_STAFF } from '@voucher/core';
 import type { Employee } from '@voucher/core/api';
-import { and, eq, getTableColumns, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import type { Queries } from '../platform/database';
@@ -12,13 +12,16 @@ import { merchantLock } from './access';
 import type { MerchantRow } from './records';
 import { employees } from './tables';
 
+/** A literal, so that the runner's generic plan can use the index on a shop's staff. */
+const IS_CURRENT = sql`${employees.status} <> 'Removed'`;
+
 /** Without names: inviting a number must not tell the owner whose it is. */
 export async function listEmployees(db: Queries, merchantId: string): Promise<Employee[]> {
   const rows = await db
     .select({ ...getTableColumns(employees), currentPhone: users.phone })
     .from(employees)
     .leftJoin(users, eq(users.id, employees.userId))
-    .where(and(eq(employees.merchantId, merchantId), ne(employees.status, 'Removed')))
+    .where(and(eq(employees.merchantId, merchantId), IS_CURRENT))
     .orderBy(employees.role, employees.createdAt, employees.id);
   return rows.map((row) => ({ ...row, phone: row.currentPhone ?? row.phone }));
 }

@@ -1,17 +1,25 @@
 import type { Language } from '@voucher/core';
+import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey(),
-  phone: text().notNull().unique(),
-  /** Null until sign-up is finished; only then does the number count as registered. */
-  name: text(),
-  birthDate: date(),
-  language: text().$type<Language>().notNull(),
-  passwordHash: text(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    phone: text().notNull().unique(),
+    /** Null until sign-up is finished; only then does the number count as registered. */
+    name: text(),
+    birthDate: date(),
+    language: text().$type<Language>().notNull(),
+    passwordHash: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    // The back office's search, which ignores spaces and case.
+    index('users_name_search_index').on(sql`lower(replace(${t.name}, ' ', ''))`, t.createdAt, t.id),
+  ],
+);
 
 export const devices = pgTable(
   'devices',
