@@ -527,6 +527,7 @@ CREATE INDEX "settlements_created_at_id_index" ON "settlements" USING btree ("cr
 CREATE UNIQUE INDEX "devices_user_id_secret_hash_index" ON "devices" USING btree ("user_id","secret_hash");--> statement-breakpoint
 CREATE INDEX "sessions_device_id_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_name_search_index" ON "users" USING btree (lower(replace("name", ' ', '')),"created_at","id");--> statement-breakpoint
 CREATE INDEX "top_ups_user_id_created_at_id_index" ON "top_ups" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_user_id_created_at_id_index" ON "payouts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_source_id_index" ON "payouts" USING btree ("source_id");--> statement-breakpoint

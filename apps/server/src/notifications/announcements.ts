@@ -5,6 +5,7 @@ import { NIL } from 'uuid';
 import { logAction } from '../operators/action-log';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { newId } from '../platform/ids';
 import type { Job } from '../platform/jobs';
 import { PAGE_ROWS, beyondCursor, toPage } from '../platform/paging';
 import { refuse } from '../platform/refused';
@@ -13,6 +14,8 @@ import { queuePushes } from './outbox';
 import { announcements } from './tables';
 
 export const USERS_PER_CHUNK = 2000;
+/** The characters of an id that hold its time and its version. */
+const ID_TIME_LENGTH = 15;
 
 const WITH_A_PHONE = `select * from delivered
   where (select true from push_tokens where user_id = delivered.user_id limit 1)`;
@@ -83,10 +86,12 @@ export const deliverAnnouncements: Job = {
       if (!next) return false;
 
       const now = clock.now();
+      // Wholly random ids would rewrite pages all over the inbox's index, which every payment writes to.
+      const timePart = newId().slice(0, ID_TIME_LENGTH);
       const { rows } = await tx.execute<{ userId: string }>(sql`
         with delivered as (
           insert into notifications (id, user_id, type, body_ko, body_en, created_at)
-          select gen_random_uuid(), id, ${next.type}, ${next.bodyKo}, ${next.bodyEn}, ${now}
+          select overlay(gen_random_uuid()::text placing ${timePart} from 1)::uuid, id, ${next.type}, ${next.bodyKo}, ${next.bodyEn}, ${now}
           from users where id > ${next.lastUserId} and name is not null order by id limit ${USERS_PER_CHUNK}
           returning id, user_id, type, created_at),
         queued as (${sql.raw(queuePushes(WITH_A_PHONE))})

@@ -63,7 +63,7 @@ function recordOutcome(
         reader.find(statuses, id),
         transfer.direction === 'withdraw'
           ? loadTopUp(reader, userId, recordId)
-          : loadPayout(reader.db, userId, recordId),
+          : loadPayout(reader, userId, recordId),
       ]),
     decide(books, [[stored], record]) {
       if (stored!.status !== 'Pending') return;

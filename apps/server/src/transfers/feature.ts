@@ -14,7 +14,8 @@ export const transfersFeature: Feature = {
         const transfer = await context.runner.run({
           lane: 'transfers',
           wallets: [userId],
-          load: ({ db }) => Promise.all([loadPayout(db, userId, id), loadAccounts(db, userId)]),
+          load: (reader) =>
+            Promise.all([loadPayout(reader, userId, id), loadAccounts(reader.db, userId)]),
           decide(books, [payout, accounts]) {
             if (payout.status === 'NeedsAccount')
               return redirectPayout(books, payout, usableAccount(accounts, accountId).id, 'caller');

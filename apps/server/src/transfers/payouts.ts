@@ -6,9 +6,11 @@ import { bankAccounts } from '../bank-accounts/tables';
 import type { TransferRefusal } from '../gateways/bank';
 import { leg, post } from '../ledger/post';
 import { notify, wonText } from '../notifications/notify';
+import { bulkWrite } from '../platform/bulk-write';
 import type { Queries } from '../platform/database';
 import { newId } from '../platform/ids';
-import type { Books } from '../platform/operation';
+import type { Lookup } from '../platform/lookups';
+import type { Books, Reader } from '../platform/operation';
 import { found } from '../platform/refused';
 import { onWire } from '../platform/wire';
 import { orderTransfer, type Sender, type Transfer } from './order';
@@ -40,8 +42,19 @@ function orderDeposit(
   );
 }
 
-function updatePayout(books: Books, id: string, change: Partial<PayoutRow>): void {
-  books.write((db) => db.update(payouts).set(change).where(eq(payouts.id, id)));
+type Progress = Pick<PayoutRow, 'id' | 'accountId' | 'status' | 'refusal' | 'paidAt'>;
+
+const saveProgress = bulkWrite<Progress>(
+  'save payout progress',
+  { id: 'uuid', accountId: 'uuid', status: 'text', refusal: 'text', paidAt: 'timestamptz' },
+  (
+    given,
+  ) => `update payouts set account_id = "accountId", status = given.status, refusal = given.refusal, paid_at = "paidAt"
+     from ${given} where payouts.id = given.id`,
+);
+
+function updatePayout(books: Books, payout: PayoutRow, change: Partial<Progress>): void {
+  books.writeBulk(saveProgress, { ...payout, ...change });
 }
 
 /**
@@ -75,7 +88,7 @@ export function redirectPayout(
   sender: Sender = 'job',
 ): Transfer {
   if (payout.status !== 'NeedsAccount') throw new Error('The bank may still pay this payout.');
-  updatePayout(books, payout.id, { accountId, status: 'Sending', refusal: null });
+  updatePayout(books, payout, { accountId, status: 'Sending', refusal: null });
   return orderDeposit(books, payout, accountId, sender);
 }
 
@@ -93,7 +106,7 @@ export function concludePayout(
   } as const;
 
   if (refusal) {
-    updatePayout(books, id, { status: 'NeedsAccount', refusal });
+    updatePayout(books, payout, { status: 'NeedsAccount', refusal });
     return notify(books, userId, {
       ...about,
       text: {
@@ -102,7 +115,7 @@ export function concludePayout(
       },
     });
   }
-  updatePayout(books, id, { status: 'Paid', paidAt: books.now });
+  updatePayout(books, payout, { status: 'Paid', paidAt: books.now });
   post(books, id, 'payOut', [leg('payout', userId, -amount), leg('bank', null, amount)]);
   notify(books, userId, {
     ...about,
@@ -113,9 +126,15 @@ export function concludePayout(
   });
 }
 
-export async function loadPayout(db: Queries, userId: string, id: string): Promise<PayoutRow> {
-  const rows = await db.select().from(payouts).where(eq(payouts.id, id));
-  return found(rows.find((payout) => payout.userId === userId));
+const storedPayouts: Lookup<PayoutRow> = {
+  name: 'payouts',
+  text: `select id as key, id, user_id "userId", kind, source_id "sourceId", account_id "accountId", face_amount "faceAmount",
+           amount, status, refusal, created_at "createdAt", paid_at "paidAt"
+         from payouts where id = any($1::uuid[])`,
+};
+
+export async function loadPayout({ find }: Reader, userId: string, id: string): Promise<PayoutRow> {
+  return found((await find(storedPayouts, id)).find((payout) => payout.userId === userId));
 }
 
 /** Oldest first. */
