@@ -24,7 +24,7 @@ export async function signInOperator({
   const signIn = async (): Promise<string> =>
     (await callerOf(transport).call('POST /operator/session', { body: account })).accessToken;
   let token = await signIn();
-  // Calls that find the session ended share one sign-in: many at once would use up its tries.
+  // Calls that find the session ended share one sign-in, since each costs a password hash.
   let renewal: { of: string; token: Promise<string> } | undefined;
 
   const caller = callerOf(async <Reply>(route: string, input?: Input) => {

@@ -33,6 +33,13 @@ test('twenty racing guesses get five tries, and the lock lifts after 15 minutes'
   expect((await signIn(` ${username.toUpperCase()} `, password)).status).toBe(200);
 });
 
+test('twenty racing sign-ins with the right password all get in, also on the last try', async () => {
+  const { username, password } = await signInOperator(world);
+  for (let guess = 0; guess < 4; guess++) await signIn(username, 'a guess');
+  const answers = await Promise.all(Array.from({ length: 20 }, () => signIn(username, password)));
+  expect(answers.map(({ status }) => status)).toEqual(Array(20).fill(200));
+});
+
 test('a right password clears the wrong tries', async () => {
   const { username, password } = await signInOperator(world);
   for (let round = 0; round < 2; round++) {
