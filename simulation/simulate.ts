@@ -1,27 +1,18 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@voucher/core';
-import { modelProblems } from './model';
+import { disturb } from './disturb';
+import { modelProblems } from './model/compare';
 import { OPERATIONS } from './operations';
-import { randomFor, type Random } from './random';
+import type { Turn } from './operations/turn';
+import { randomFor } from './random';
+import { foundScheme, type Scheme } from './scheme';
 import { openStage, type Stage } from './stage';
-import { foundTown, type Town } from './town';
+import { foundTown } from './town';
 import { windDown } from './wind-down';
 
-const AT_ONCE = 20;
+const AT_ONCE_IN_A_TOWN = 20;
 /** New people come after this many, so that a check reads a bounded number of records. */
 const OPERATIONS_A_TOWN = 1000;
-const ROUNDS_A_RESTART = 12;
-const BANK_FAULTS = [
-  'decline',
-  'drop-request',
-  'drop-reply',
-  'in-progress',
-  'unavailable',
-] as const;
-const JUMPS_MS = [20 * MINUTE_MS, DAY_MS, DAY_MS, 8 * DAY_MS];
-
-const WEIGHTED = Object.entries(OPERATIONS).flatMap(([name, { weight, run }]) =>
-  Array.from({ length: weight }, () => ({ name, run })),
-);
+/** Towns that live side by side share the cost of restarts, job runs and the audit. */
+const TOWNS_AT_ONCE = 10;
 
 export interface Report {
   operations: number;
@@ -42,58 +33,68 @@ function count({ counts }: Report, name: string): void {
   counts[name] = (counts[name] ?? 0) + 1;
 }
 
-async function disturb(stage: Stage, report: Report, round: number, random: Random): Promise<void> {
-  if (round % ROUNDS_A_RESTART === ROUNDS_A_RESTART - 1) {
-    await stage.restart();
-    count(report, 'restart');
-  }
-  const jumps = random.chance(0.25);
-  if (jumps) count(report, 'clockJump');
-  await stage.sandbox.advance(jumps ? random.pick(JUMPS_MS) : 10 * SECOND_MS);
-  if (random.chance(0.6)) {
-    await stage.client.bankFault(random.pick(BANK_FAULTS), { count: random.between(1, 2) });
-    count(report, 'bankFault');
-  }
-}
-
-async function operate(town: Town, report: Report, random: Random): Promise<void> {
-  const { name, run } = random.pick(WEIGHTED);
+async function operate(report: Report, turn: Omit<Turn, 'resident'>): Promise<void> {
+  const { name, run } = turn.random.pick(OPERATIONS);
   try {
-    if (await run({ town, random, resident: random.pick(town.residents) })) count(report, name);
+    if (await run({ ...turn, resident: turn.random.pick(turn.town.residents) }))
+      count(report, name);
   } catch (error) {
-    report.problems.push(`${name}: ${String(error)}`);
+    report.problems.push(`Reply: to ${name}, ${String(error)}`);
   }
 }
 
-/** Stops after the first town in which something is wrong. */
-export async function simulate({
-  databaseUrl,
-  seed,
-  operations,
-  onProgress,
-}: Plan): Promise<Report> {
+/** Founds towns, runs their operations in rounds, winds them down and checks them. */
+async function liveThrough(
+  stage: Stage,
+  scheme: Scheme,
+  plan: Plan,
+  report: Report,
+): Promise<void> {
+  const start = report.operations;
+  const end = Math.min(plan.operations, start + OPERATIONS_A_TOWN * TOWNS_AT_ONCE);
+  const towns = await Promise.all(
+    Array.from({ length: Math.ceil((end - start) / OPERATIONS_A_TOWN) }, () =>
+      foundTown(stage, scheme),
+    ),
+  );
+
+  for (let round = 0; report.operations < end; round++) {
+    const random = randomFor(plan.seed, 'before', report.operations);
+    for (const name of await disturb({ stage, scheme, towns }, round, random)) count(report, name);
+    const length = Math.min(AT_ONCE_IN_A_TOWN * towns.length, end - report.operations);
+    await Promise.all(
+      Array.from({ length }, (_, index) => {
+        const town = towns[index % towns.length]!;
+        return operate(report, {
+          stage,
+          scheme,
+          town,
+          random: randomFor(plan.seed, report.operations++),
+        });
+      }),
+    );
+  }
+
+  await windDown(stage, scheme, towns);
+  const [audit, ...models] = await Promise.all([
+    stage.client.control<{ problems: string[] }>('GET /audit'),
+    ...towns.map((town) => modelProblems(stage, scheme, town)),
+  ]);
+  report.problems.push(
+    ...audit.problems.map((problem) => `Audit: ${problem}`),
+    ...models.flat().map((problem) => `Model: ${problem}`),
+  );
+}
+
+/** Stops after the first check that finds something wrong. */
+export async function simulate(plan: Plan): Promise<Report> {
   const report: Report = { operations: 0, counts: {}, problems: [] };
-  const stage = await openStage(databaseUrl);
+  const stage = await openStage(plan.databaseUrl);
   try {
-    while (report.operations < operations && report.problems.length === 0) {
-      const town = await foundTown(stage);
-      const end = Math.min(operations, report.operations + OPERATIONS_A_TOWN);
-      while (report.operations < end) {
-        const round = report.operations / AT_ONCE;
-        await disturb(stage, report, round, randomFor(seed, 'round', round));
-        await Promise.all(
-          Array.from({ length: Math.min(AT_ONCE, end - report.operations) }, () =>
-            operate(town, report, randomFor(seed, report.operations++)),
-          ),
-        );
-      }
-      await windDown(stage, town);
-      const audit = await stage.client.control<{ problems: string[] }>('GET /audit');
-      report.problems.push(
-        ...audit.problems.map((problem) => `Audit: ${problem}`),
-        ...(await modelProblems(stage, town)).map((problem) => `Model: ${problem}`),
-      );
-      onProgress?.(report);
+    const scheme = await foundScheme(stage);
+    while (report.operations < plan.operations && report.problems.length === 0) {
+      await liveThrough(stage, scheme, plan, report);
+      plan.onProgress?.(report);
     }
     return report;
   } finally {

@@ -1,5 +1,6 @@
 import { routeAddress } from '@voucher/core';
 import type { RefusalCode, RouteInput, RouteName, RouteReply } from '@voucher/core/api';
+import { request as sendRequest } from 'undici';
 
 export interface Problem extends Record<string, unknown> {
   code: RefusalCode;
@@ -32,6 +33,19 @@ export class RefusedError extends Error {
   }
 }
 
+async function encode({
+  body,
+  form,
+}: Input): Promise<{ type?: string; content?: Buffer | string }> {
+  if (!form)
+    return body === undefined ? {} : { type: 'application/json', content: JSON.stringify(body) };
+  const encoded = new Response(form);
+  return {
+    type: encoded.headers.get('content-type')!,
+    content: Buffer.from(await encoded.arrayBuffer()),
+  };
+}
+
 /** Sends one request to a route named as in `GET /payments/:id`. A reply that is not JSON comes as a Buffer. */
 export async function request<Reply>(
   baseUrl: string,
@@ -43,16 +57,21 @@ export async function request<Reply>(
   for (const [name, value] of Object.entries(query))
     if (value !== undefined) url.searchParams.set(name, String(value));
 
-  const response = await fetch(url, {
+  // Not `fetch`, whose streams cost a simulated user more than the server spends on the answer.
+  const { type, content: sent } = await encode({ body, form });
+  const response = await sendRequest(url, {
     method,
-    headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...headers },
-    body: form ?? JSON.stringify(body),
+    headers: { 'content-type': type, ...headers },
+    body: sent,
   });
-  const bytes = Buffer.from(await response.arrayBuffer());
-  const isJson = response.headers.get('content-type')?.includes('json');
+  const head = {
+    status: response.statusCode,
+    headers: new Headers(response.headers as Record<string, string>),
+  };
+  const bytes = Buffer.from(await response.body.arrayBuffer());
+  const isJson = head.headers.get('content-type')?.includes('json');
   const content = isJson ? JSON.parse(bytes.toString()) : bytes.length ? bytes : undefined;
-  const head = { status: response.status, headers: response.headers };
-  return response.ok ? { ...head, body: content } : { ...head, problem: content };
+  return head.status < 300 ? { ...head, body: content } : { ...head, problem: content };
 }
 
 export function replyOf<Reply>(route: string, outcome: Outcome<Reply>): Reply {
