@@ -203,6 +203,20 @@ describe('a password reset', () => {
     expect((await world.sms(user.phone))[0]?.text).toContain('재설정');
   });
 
+  test("ends the device's own pattern and biometric secret", async () => {
+    const user = await world.signUp();
+    const credential = 'b'.repeat(64);
+    await user.call('PUT /me/pattern', { body: { pattern: '14789', auth: user.auth } });
+    await user.call('PUT /me/biometric', { body: { credential, auth: user.auth } });
+    const answers = async () => [
+      await codeOf(confirmWith(user, '14789', 'pattern')),
+      await codeOf(confirmWith(user, credential, 'biometric')),
+    ];
+    expect(await answers()).toEqual(['OK', 'OK']);
+    await reset(user, user);
+    expect(await answers()).toEqual(['METHOD_UNAVAILABLE', 'METHOD_UNAVAILABLE']);
+  });
+
   test('has five tries a day', async () => {
     const user = await world.signUp();
     await inTurn(5, () => reset(user, user, { name: '김철수' }));
