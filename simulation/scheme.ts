@@ -13,11 +13,18 @@ export interface Scheme {
   rates: Rates;
   /** The fee rate at each day's first settlement run, oldest first. Later runs that day find nothing due. */
   settlementDays: Map<number, number>;
+  /** When each held record was released. */
+  releaseDays: Map<string, number>;
 }
 
 export async function foundScheme({ client, sandbox: { context } }: Stage): Promise<Scheme> {
   const operator = await signInOperator({ context, transport: client.transport });
-  return { operator, rates: { discountBps: 1000, feeBps: 0 }, settlementDays: new Map() };
+  return {
+    operator,
+    rates: { discountBps: 1000, feeBps: 0 },
+    settlementDays: new Map(),
+    releaseDays: new Map(),
+  };
 }
 
 export async function changeRates(scheme: Scheme, rates: Rates): Promise<void> {

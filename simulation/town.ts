@@ -25,6 +25,7 @@ export interface AskedPayment {
   shop: TownShop;
   /** The price less the promotion, as the model works it out. */
   amount: number;
+  day: number;
   isCancelled?: boolean;
 }
 

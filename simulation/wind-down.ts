@@ -1,4 +1,5 @@
 import { DAY_MS } from '@voucher/core';
+import { readHistory } from './history';
 import { runSettlements, type Scheme } from './scheme';
 import type { Stage } from './stage';
 import type { Resident, Town, TownShop } from './town';
@@ -8,13 +9,11 @@ async function redirectSettlements({ id, owner }: TownShop): Promise<void> {
   await owner.call('PUT /me/merchants/:id/payout-account', { params: { id }, body });
 }
 
-async function redirectPayBacks({ user, account, payBacks }: Resident): Promise<void> {
+async function redirectPayBacks({ user, account }: Resident): Promise<void> {
   const body = { accountId: account.id };
-  for (const topUpId of new Set(payBacks)) {
-    const { payouts } = await user.call('GET /top-ups/:id', { params: { id: topUpId } });
-    for (const { id } of payouts.filter(({ status }) => status === 'NeedsAccount'))
+  for (const { id, status } of await readHistory(user, 'Refund'))
+    if (status === 'NeedsAccount')
       await user.call('PUT /payouts/:id/account', { params: { id }, body });
-  }
 }
 
 /** Brings every record to its final status: holds are decided and payouts are sent. */

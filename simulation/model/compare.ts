@@ -1,8 +1,9 @@
+import { readHistory } from '../history';
 import type { Scheme } from '../scheme';
 import type { Stage } from '../stage';
 import type { Town } from '../town';
 import { countCompanyGifts, countGifts } from './gifts';
-import { countPayments } from './payments';
+import { countPayments, countSettlements } from './payments';
 import type { Tally } from './tally';
 import { countTopUps } from './top-ups';
 
@@ -16,14 +17,16 @@ export async function modelProblems(
   town: Town,
 ): Promise<string[]> {
   const tally: Tally = { scheme, town, wallets: new Map(), banks: new Map(), problems: [] };
-  await Promise.all([
-    ...town.residents.flatMap((resident) => [
-      countTopUps(tally, resident),
-      countGifts(tally, resident),
-    ]),
-    countPayments(tally),
-    countCompanyGifts(tally),
-  ]);
+  const sales = await Promise.all(
+    town.residents.map(async (resident) => {
+      const history = await readHistory(resident.user);
+      countTopUps(tally, resident, history);
+      countGifts(tally, resident, history);
+      return countPayments(tally, resident, history);
+    }),
+  );
+  for (const shop of town.shops) countSettlements(tally, shop, sales.flat());
+  await countCompanyGifts(tally);
 
   for (const { user, account, openingBankBalance } of [...town.residents, ...town.newcomers]) {
     const actual = {

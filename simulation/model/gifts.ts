@@ -1,5 +1,6 @@
+import type { HistoryItem } from '@voucher/core/api';
 import { RIGHT_NAME, type AskedGift, type Resident } from '../town';
-import { add, type Tally } from './tally';
+import { add, withStatus, type Tally } from './tally';
 
 /** Credits a gift's recipient if the status says so and may say so. Gives what the sender lost. */
 function countGift(
@@ -20,11 +21,10 @@ function countGift(
   return 0;
 }
 
-export async function countGifts(tally: Tally, { user, gifts }: Resident): Promise<void> {
-  for (const [id, gift] of gifts) {
-    const { status } = await user.call('GET /gifts/:id', { params: { id } });
+export function countGifts(tally: Tally, { user, gifts }: Resident, history: HistoryItem[]): void {
+  const listed = history.filter(({ kind }) => kind === 'giftSent');
+  for (const { id, status, ...gift } of withStatus(tally, gifts, listed))
     add(tally.wallets, user.id, -countGift(tally, `Gift ${id}`, gift, status.toLowerCase()));
-  }
 }
 
 export async function countCompanyGifts(tally: Tally): Promise<void> {

@@ -1,10 +1,11 @@
-import { amountFor } from '../model/arithmetic';
+import { amountFor, dayOf } from '../model/arithmetic';
 import type { AskedPayment } from '../town';
 import { recent, sendCopies, type Operation, type Turn } from './turn';
 
 export function choosePurchase({ stage, town, random }: Turn): AskedPayment & { price: number } {
   const [shop, price] = [random.pick(town.shops), random.between(1, 20_000)];
-  return { shop, price, amount: amountFor(price, shop.offers, stage.sandbox.clock.now()) };
+  const now = stage.sandbox.clock.now();
+  return { shop, price, amount: amountFor(price, shop.offers, now), day: dayOf(now) };
 }
 
 export const pay: Operation = async (turn) => {
