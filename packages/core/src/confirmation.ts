@@ -67,3 +67,12 @@ export function resetLimitEnd(passwordResetAt: Date | null, now: Date): Date | n
   const end = passwordResetAt && later(passwordResetAt, AFTER_RESET_MS);
   return end && end > now ? end : null;
 }
+
+/** What can still be paid or gifted after a password reset; null when no limit applies. */
+export type ResetAllowance = { remaining: number; until: string } | null;
+
+export function checkResetAllowance(allowance: ResetAllowance, amount: number): Refusal | null {
+  return allowance && amount > allowance.remaining
+    ? { code: 'RESET_LIMIT', details: allowance }
+    : null;
+}

@@ -1,9 +1,6 @@
-import { AFTER_RESET_LIMIT_WON, resetLimitEnd, type Refusal } from '@voucher/core';
+import { AFTER_RESET_LIMIT_WON, resetLimitEnd, type ResetAllowance } from '@voucher/core';
 import type { Lookup } from '../platform/lookups';
-import type { LockedReader } from '../platform/operation';
-
-/** What can still be paid or gifted after a password reset; null when no limit applies. */
-export type ResetAllowance = { leftWon: number; until: Date } | null;
+import type { LockedReader, Reader } from '../platform/operation';
 
 const spentSinceReset: Lookup<{ spent: number }> = {
   name: 'spent since reset',
@@ -15,21 +12,20 @@ const spentSinceReset: Lookup<{ spent: number }> = {
          from wallets w where user_id = any($1::uuid[])`,
 };
 
+export async function readResetAllowance(
+  { find, now }: Pick<Reader, 'find' | 'now'>,
+  userId: string,
+  passwordResetAt: Date | null,
+): Promise<ResetAllowance> {
+  const until = resetLimitEnd(passwordResetAt, now);
+  if (!until) return null;
+  const [row] = await find(spentSinceReset, userId);
+  return { remaining: Math.max(0, AFTER_RESET_LIMIT_WON - row!.spent), until: until.toISOString() };
+}
+
 export async function loadResetAllowance(
   reader: LockedReader,
   userId: string,
 ): Promise<ResetAllowance> {
-  const until = resetLimitEnd((await reader.wallet(userId)).passwordResetAt, reader.now);
-  if (!until) return null;
-  const [row] = await reader.find(spentSinceReset, userId);
-  return { leftWon: Math.max(0, AFTER_RESET_LIMIT_WON - row!.spent), until };
-}
-
-export function checkResetAllowance(allowance: ResetAllowance, amount: number): Refusal | null {
-  return allowance && amount > allowance.leftWon
-    ? {
-        code: 'RESET_LIMIT',
-        details: { remaining: allowance.leftWon, until: allowance.until.toISOString() },
-      }
-    : null;
+  return readResetAllowance(reader, userId, (await reader.wallet(userId)).passwordResetAt);
 }

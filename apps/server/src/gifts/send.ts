@@ -2,13 +2,14 @@ import {
   checkExpectedAmount,
   checkGiftAllowance,
   checkGiftRecipient,
+  checkResetAllowance,
   planDraws,
   screenGift,
 } from '@voucher/core';
 import type { Gift, ParsedInput } from '@voucher/core/api';
 import { and, eq, gt } from 'drizzle-orm';
 import { runMoneyCall } from '../confirmation/money-call';
-import { checkResetAllowance, loadResetAllowance } from '../confirmation/reset-limit';
+import { loadResetAllowance } from '../confirmation/reset-limit';
 import { checkNotUnderReview, holdForReview } from '../fraud/hold';
 import type { Context } from '../platform/context';
 import { newId } from '../platform/ids';

@@ -3,6 +3,7 @@ import {
   PAYMENT_BURST_WINDOW_MS,
   checkBalance,
   checkExpectedAmount,
+  checkResetAllowance,
   ofKind,
   balanceOf,
   planDraws,
@@ -10,13 +11,10 @@ import {
   screenPayment,
   screenedSince,
   type Lot,
+  type ResetAllowance,
 } from '@voucher/core';
 import type { Payment } from '@voucher/core/api';
-import {
-  checkResetAllowance,
-  loadResetAllowance,
-  type ResetAllowance,
-} from '../confirmation/reset-limit';
+import { loadResetAllowance } from '../confirmation/reset-limit';
 import { checkNotUnderReview, holdForReview } from '../fraud/hold';
 import { leg, post, reserve, takeFromLots } from '../ledger/post';
 import { loadLots } from '../ledger/reads';

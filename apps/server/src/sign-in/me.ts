@@ -1,14 +1,15 @@
-import { AUTH_METHODS, MAX_WRONG_TRIES, checkNotLocked, resetLimitEnd } from '@voucher/core';
+import { AUTH_METHODS, MAX_WRONG_TRIES, checkNotLocked } from '@voucher/core';
 import type { Me } from '@voucher/core/api';
 import { and, eq, exists, isNull } from 'drizzle-orm';
 import { bankAccounts } from '../bank-accounts/tables';
 import { storedVerifier } from '../confirmation/confirm';
+import { readResetAllowance } from '../confirmation/reset-limit';
 import { wallets } from '../ledger/tables';
 import type { Context } from '../platform/context';
 import { stepOf, type Caller } from './guard';
 import { users } from './tables';
 
-export async function readMe({ db, clock }: Context, caller: Caller): Promise<Me> {
+export async function readMe({ db, find, clock }: Context, caller: Caller): Promise<Me> {
   const accounts = db
     .select()
     .from(bankAccounts)
@@ -42,6 +43,6 @@ export async function readMe({ db, clock }: Context, caller: Caller): Promise<Me
     lockedUntil: isLocked ? wallet.lockedUntil!.toISOString() : null,
     fdsHold: isTrusted && wallet.fdsHold,
     resetNeedsAccountNumber: hasAccount,
-    resetLimitUntil: resetLimitEnd(wallet.passwordResetAt, now)?.toISOString() ?? null,
+    resetAllowance: await readResetAllowance({ find, now }, caller.userId, wallet.passwordResetAt),
   };
 }

@@ -45,7 +45,10 @@ const me = z.object({
   lockedUntil: instant.nullable(),
   fdsHold: z.boolean(),
   resetNeedsAccountNumber: z.boolean(),
-  resetLimitUntil: instant.nullable(),
+  resetAllowance: z
+    .object({ remaining: z.int(), until: instant })
+    .nullable()
+    .describe('What can still be paid or gifted in the day after a password reset'),
 });
 export type Me = z.infer<typeof me>;
 
