@@ -25,7 +25,12 @@ test('check 03 a top-up of 100,000 won charges 90,000, from an account added on 
   await inspect(page, 'bank-picker');
   await tap(page, 'NH농협은행');
   await page.getByLabel('계좌번호').fill('302-1234-5678-91');
+  const toastTop = page.waitForFunction(
+    () => document.querySelector('[role="alert"]')?.getBoundingClientRect().top,
+  );
   await tap(page, '예금주 확인하고 등록');
+  // The toast stays clear of the account and the amount, which fill the upper half.
+  expect(await (await toastTop).jsonValue()).toBeGreaterThan(page.viewportSize().height / 2);
 
   await expectText(page, 'NH농협은행 ****7891');
   await inspect(page, 'top-up');

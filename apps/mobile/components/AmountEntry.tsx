@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLanguage } from '@/stores/language';
 import { colors, radius, space } from '@/theme';
 import { FieldNote } from './FieldNote';
@@ -14,18 +15,31 @@ import { Touchable } from './Touchable';
 const STEPS_WON = [10_000, 50_000, 100_000];
 const MAN = 10_000;
 
-interface AmountEntryProps {
+interface AmountProps {
   /** Whole won; 0 is empty. */
   value: number;
   onChange: (amountWon: number) => void;
+}
+
+interface AmountEntryProps extends AmountProps {
   /** The question above the figure. */
-  label?: string;
+  label: string;
   hint?: string | null;
   error?: string | null;
-  /** Between the figure and the keys, such as a breakdown. */
+  /** Under the figure, such as a breakdown. */
   children?: ReactNode;
 }
 
+function raiseTo(amountWon: number, onChange: AmountProps['onChange']): void {
+  if (amountWon <= MAX_AMOUNT_WON) onChange(amountWon);
+}
+
+/** 15만 원, but 15만 5,000원: the unit stands apart only after a word. */
+function inKoreanUnits(amountWon: number): string {
+  return `${numberToHangulMixed(amountWon, { spacing: true })}${amountWon % MAN ? '' : ' '}원`;
+}
+
+/** The figure and its chips. Its `AmountKeypad` goes in the screen's footer, where it cannot scroll away. */
 export function AmountEntry({
   value,
   onChange,
@@ -37,25 +51,22 @@ export function AmountEntry({
   const { t } = useTranslation();
   const format = useFormat();
   const isKorean = useLanguage() === 'ko';
-
-  const change = (amountWon: number): void => {
-    if (amountWon <= MAX_AMOUNT_WON) onChange(amountWon);
-  };
-  const append = (digits: string): void => change(Number(`${value}${digits}`));
-
+  const isShort = useIsShortScreen();
+  const readBack = isKorean && value >= MAN ? inKoreanUnits(value) : null;
+  const replacesLabel = isShort && readBack;
   return (
     <View style={styles.entry}>
       <View style={styles.display}>
-        <Text variant="label" color="secondary" center>
-          {label ?? t('common.amount.label')}
+        <Text variant="label" color={replacesLabel ? 'deep' : 'secondary'} center>
+          {replacesLabel ? readBack : label}
         </Text>
         <Text variant="figure" color={value ? 'text' : 'faint'} center aria-live="polite">
           {format.won(value)}
         </Text>
-        {isKorean && (
-          // The line is always there, so that the keys do not move under a finger.
+        {isKorean && !isShort && (
+          // The line is always there, so that the figure does not jump.
           <Text variant="label" color="deep" center>
-            {value >= MAN ? `${numberToHangulMixed(value, { spacing: true })} 원` : '\u00A0'}
+            {readBack ?? '\u00A0'}
           </Text>
         )}
         <View style={styles.note}>
@@ -68,7 +79,7 @@ export function AmountEntry({
           <Touchable
             key={step}
             accessibilityHint={t('common.amount.add', { amount: step })}
-            onPress={() => change(value + step)}
+            onPress={() => raiseTo(value + step, onChange)}
             style={styles.chip}
           >
             <Text variant="label" color="deep">
@@ -77,18 +88,25 @@ export function AmountEntry({
           </Touchable>
         ))}
       </View>
-      <Keypad
-        onDigit={append}
-        onErase={() => onChange(Math.floor(value / 10))}
-        onClear={() => onChange(0)}
-        extraKey={{ label: '00', onPress: () => append('00') }}
-      />
     </View>
   );
 }
 
+export function AmountKeypad({ value, onChange }: AmountProps): ReactElement {
+  const append = (digits: string): void => raiseTo(Number(`${value}${digits}`), onChange);
+  return (
+    <Keypad
+      onDigit={append}
+      onErase={() => onChange(Math.floor(value / 10))}
+      onClear={() => onChange(0)}
+      extraKey={{ label: '00', onPress: () => append('00') }}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  entry: { flexGrow: 1, gap: space.sm },
+  // Takes back most of the page's padding, so that the chips sit with the keys.
+  entry: { flexGrow: 1, gap: space.sm, marginBottom: -space.md },
   display: { flexGrow: 1, justifyContent: 'center' },
   note: { minHeight: 26, justifyContent: 'center' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radius, space, tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tint, text } = tones[tone];
+  const isNarrow = useIsNarrowScreen();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, body].join(' ') : null);
 
@@ -42,7 +44,7 @@ export function Banner({
         tone === 'neutral' && styles.outlined,
       ]}
     >
-      <Icon name={icon} color={text} />
+      {!isNarrow && <Icon name={icon} color={text} />}
       <View style={styles.texts}>
         {title ? (
           <Text variant="label" color={text}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radius, sizes, space, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -40,6 +41,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const isOff = Boolean(disabled || disabledReason);
   const look = LOOKS[variant];
   const ground = look.ground && (isOff ? 'border' : look.ground);
@@ -67,7 +69,7 @@ export function Button({
         {busy ? (
           <ActivityIndicator color={colors[ink]} aria-hidden />
         ) : (
-          icon && <Icon name={icon} size={20} color={ink} />
+          icon && !isNarrow && <Icon name={icon} size={20} color={ink} />
         )}
         <Text variant={compact ? 'label' : 'title'} color={ink} center style={styles.label}>
           {label}

@@ -23,9 +23,15 @@ export function presentRows(rows: DetailRowList): DetailRow[] {
   return rows.filter((row): row is DetailRow => Boolean(row));
 }
 
-export function DetailRows({ rows }: { rows: DetailRowList }): ReactElement {
+interface DetailRowsProps {
+  rows: DetailRowList;
+  /** With no space between the rows. */
+  tight?: boolean;
+}
+
+export function DetailRows({ rows, tight }: DetailRowsProps): ReactElement {
   return (
-    <View style={styles.rows}>
+    <View style={!tight && styles.spaced}>
       {presentRows(rows).map(({ label, value, color, strong }, index) => (
         <View key={index} accessible={typeof value === 'string'} style={styles.row}>
           <Text
@@ -76,7 +82,7 @@ export function Reference({ value, label }: { value: string; label?: string }): 
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.md },
+  spaced: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { errorText } from '@/locales/errorText';
 import { space, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -24,9 +25,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View style={styles.state}>
-      <IconTile name={icon} tone={tone} size={64} round />
+    <View style={[styles.state, isNarrow && styles.narrow]}>
+      {!isNarrow && <IconTile name={icon} tone={tone} size={64} round />}
       <View style={styles.texts}>
         <Text variant="title" center>
           {title}
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
     paddingHorizontal: space.lg,
   },
+  narrow: { paddingVertical: space.lg, paddingHorizontal: space.xs },
   texts: { alignSelf: 'stretch', gap: space.xs },
 });

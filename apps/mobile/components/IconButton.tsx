@@ -7,12 +7,16 @@ import { Touchable } from './Touchable';
 
 const LARGEST_COUNT = 99;
 
+export function badgeText(count: number): string {
+  return count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : String(count);
+}
+
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
   color?: ColorName;
-  /** A badge. Screen readers get it only through `label`. */
+  /** A badge. Screen readers get it only through `label`, which must hold its `badgeText`. */
   count?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -38,7 +42,7 @@ export function IconButton({
       {count > 0 && (
         <View style={styles.badge} aria-hidden>
           <Text variant="tag" color="onBrand" center maxFontSizeMultiplier={1.2}>
-            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+            {badgeText(count)}
           </Text>
         </View>
       )}

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHardwareKeys, type KeyHandlers } from '@/hooks/useHardwareKeys';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { haptics } from '@/services/haptics';
 import { colors, radius, sizes, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export function Keypad({
   disabled,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
   const keypad = useRef<View>(null);
   useHardwareKeys(keypad, disabled ? null : { onDigit, onErase });
 
@@ -49,10 +51,10 @@ export function Keypad({
     ...['123', '456', '789'].map((row) => [...row].map(digit)),
     [extraKey, digit('0'), erase],
   ];
-  const shape = round ? styles.round : styles.wide;
+  const shape = [round ? styles.round : styles.wide, isShort && styles.low];
 
   return (
-    <View ref={keypad} style={[styles.keypad, disabled && styles.off]}>
+    <View ref={keypad} style={[!isShort && styles.spaced, disabled && styles.off]}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, round && styles.roundRow]}>
           {row.map((key, index) =>
@@ -85,12 +87,13 @@ export function Keypad({
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: space.xs },
+  spaced: { gap: space.xs },
   off: { opacity: 0.4 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   roundRow: { gap: space.xl, marginBottom: space.xs },
   key: { alignItems: 'center', justifyContent: 'center' },
   wide: { flex: 1, minHeight: 52, borderRadius: radius.row },
-  round: { width: sizes.key, height: sizes.key, borderRadius: radius.round },
+  round: { width: sizes.key, minHeight: sizes.key, borderRadius: radius.round },
+  low: { minHeight: sizes.touch },
   well: { backgroundColor: colors.well, borderColor: colors.border, borderWidth: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radius, space, type Tone } from '@/theme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,11 +28,12 @@ function Content({
   value,
   children,
 }: RowContent): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      {!isNarrow && (leading ?? (icon && <IconTile name={icon} tone={tone} />))}
       <View style={styles.middle}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isNarrow && styles.wholeLine]}>
           <Text variant="label">{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="faint">
@@ -172,6 +174,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', alignItems: 'flex-start' },
+  wholeLine: { flexBasis: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   off: { opacity: 0.5 },
   group: { gap: space.sm },

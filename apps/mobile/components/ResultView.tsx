@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { sharing } from '@/services/sharing';
 import { colors, radius, space, tones, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -56,6 +57,7 @@ export function ResultView({
 }: ResultViewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isShort = useIsShortScreen();
   const { fill, tint, text } = tones[tone];
   const figure = amount === undefined ? undefined : format.won(amount);
   const details = presentRows(rows);
@@ -70,6 +72,7 @@ export function ResultView({
     if (outcome === 'copied') showToast(t('common.copied'));
   };
 
+  const secondary = secondaryAction && <Button variant="quiet" {...secondaryAction} />;
   return (
     <Screen
       onBack={null}
@@ -79,14 +82,16 @@ export function ResultView({
       footer={
         <>
           <Button {...action} />
-          {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
+          {!isShort && secondary}
         </>
       }
     >
       <View style={styles.top}>
-        <View style={[styles.halo, { backgroundColor: colors[tint] }]}>
-          <View style={[styles.mark, { backgroundColor: colors[fill] }]}>
-            <Icon name={icon} size={40} color="onBrand" />
+        <View style={[styles.halo, isShort && styles.smallHalo, { backgroundColor: colors[tint] }]}>
+          <View
+            style={[styles.mark, isShort && styles.smallMark, { backgroundColor: colors[fill] }]}
+          >
+            <Icon name={icon} size={isShort ? 32 : 40} color="onBrand" />
           </View>
         </View>
         <Text variant="heading" color={text} heading={1} center>
@@ -120,6 +125,7 @@ export function ResultView({
           ) : null}
         </Card>
       )}
+      {isShort && secondary}
     </Screen>
   );
 }
@@ -132,6 +138,8 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.round,
   },
+  smallHalo: { marginBottom: 0, padding: space.xs },
+  smallMark: { width: 56, height: 56 },
   mark: {
     width: 72,
     height: 72,

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, space } from '@/theme';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -45,6 +46,8 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [pageHeight, setPageHeight] = useState(0);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { key } = useRoute();
   // `canGoBack` is still false while a screen that a link opened is first drawn.
@@ -80,6 +83,8 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             // A keyboard must be able to scroll a page that holds no control.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setPageHeight(height)}
             contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
             refreshControl={
               onRefresh && (
@@ -92,7 +97,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -122,10 +127,4 @@ const styles = StyleSheet.create({
     paddingBottom: space.lg,
   },
   aboveTabs: { paddingBottom: space.huge },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.edge,
-    paddingTop: space.sm,
-    paddingBottom: space.lg,
-  },
 });

@@ -26,7 +26,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 
 const styles = StyleSheet.create({
   section: { gap: space.md, marginTop: space.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  action: { marginVertical: -space.md, marginRight: -space.lg },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -space.md, marginLeft: 'auto', marginRight: -space.lg },
 });

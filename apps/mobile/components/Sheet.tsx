@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -35,6 +35,8 @@ function Handle(): ReactElement {
 function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + space.xs;
+  const [roomHeight, setRoomHeight] = useState<number>();
   const dismiss = (): void => onClose?.();
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -48,7 +50,11 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
             onStartShouldSetResponder={() => true}
             onResponderRelease={dismiss}
           />
-          <View tabIndex={-1} style={styles.room}>
+          <View
+            tabIndex={-1}
+            style={styles.room}
+            onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+          >
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
@@ -64,7 +70,9 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
               enableOverDrag={false}
               enablePanDownToClose={onClose !== undefined}
               onClose={onClose}
-              topInset={insets.top + space.sm}
+              topInset={topInset}
+              // When its room shrinks, the library will not move a sheet to the very top of it.
+              maxDynamicContentSize={roomHeight && roomHeight - topInset - space.xs}
               style={styles.sheet}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,4 +1,4 @@
-export { AmountEntry } from './AmountEntry';
+export { AmountEntry, AmountKeypad } from './AmountEntry';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';
@@ -8,7 +8,7 @@ export { DetailRows, Reference, type DetailRow, type DetailRowList } from './Det
 export { EmptyState, ErrorState } from './EmptyState';
 export { FieldNote } from './FieldNote';
 export { Icon, IconTile, type IconName } from './Icon';
-export { IconButton } from './IconButton';
+export { IconButton, badgeText } from './IconButton';
 export { Keypad } from './Keypad';
 export { LeaveGuard } from './LeaveGuard';
 export { ChoiceGroup, ChoiceRow, ListRow, SwitchRow } from './ListRow';

@@ -2,11 +2,16 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from '@/app/CrashBoundary';
-import { AmountEntry, Button, Text } from '.';
+import { AmountEntry, AmountKeypad, Button, Text } from '.';
 
 function Amount() {
   const [amount, setAmount] = useState(0);
-  return <AmountEntry value={amount} onChange={setAmount} />;
+  return (
+    <View>
+      <AmountEntry label="Amount" value={amount} onChange={setAmount} />
+      <AmountKeypad value={amount} onChange={setAmount} />
+    </View>
+  );
 }
 
 function press(...names: string[]) {
@@ -18,6 +23,8 @@ it('builds an amount from keys and chips, and reads it back in Korean units', ()
   press('00', '5', '00', '7', '한 글자 지우기', '00', '+10만');
   expect(screen.getByText('150,000원')).toBeOnTheScreen();
   expect(screen.getByText('15만 원')).toBeOnTheScreen();
+  press('한 글자 지우기');
+  expect(screen.getByText('1만 5,000원')).toBeOnTheScreen();
 
   fireEvent(screen.getByRole('button', { name: '한 글자 지우기' }), 'longPress');
   expect(screen.getByText('0원')).toBeOnTheScreen();

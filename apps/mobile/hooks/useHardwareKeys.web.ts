@@ -1,4 +1,4 @@
-import { useEffect, type RefObject } from 'react';
+import { useLayoutEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { KeyHandlers } from './useHardwareKeys';
 
@@ -14,7 +14,8 @@ export function useHardwareKeys(
   keypad: RefObject<View | null>,
   handlers: KeyHandlers | null,
 ): void {
-  useEffect(() => {
+  // Before the paint, so that a keypad which can be seen already hears its keys.
+  useLayoutEffect(() => {
     if (!handlers) return;
     const onKeyDown = ({ key, target, ctrlKey, metaKey, altKey }: KeyboardEvent): void => {
       const isTypingElsewhere = (target as Element).matches('input, textarea');

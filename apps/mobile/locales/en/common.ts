@@ -30,10 +30,12 @@ export const common: Translation<typeof korean> = {
     Settings: 'Settings',
   },
   amount: {
-    label: 'Amount',
     add: 'Add {{amount, won}}',
+    afterReset:
+      'As your password was reset, you can spend {{remaining, won}} more until {{until, dayTime}}.',
     erase: 'Delete last digit',
   },
+  amountChanged: { title: 'The amount has changed', review: 'See the new amount' },
   offline: {
     title: 'You are offline',
     stale: 'Could not refresh',
@@ -71,7 +73,7 @@ export const common: Translation<typeof korean> = {
     KEY_REUSED: 'This clashes with an earlier request. Check your history.',
     KEY_CLOSED: 'This request was discarded. Please start again.',
     INSUFFICIENT_BALANCE: 'Insufficient balance. You need {{shortfall, won}} more.',
-    AMOUNT_CHANGED: 'The amount is now {{amount, won}}. Check it and confirm again.',
+    AMOUNT_CHANGED: 'It is now {{amount, won}}. No money has moved. Check it and confirm again.',
     UNDER_REVIEW: 'Your activity is under review, for your safety. We will tell you when it ends.',
   },
 };

@@ -100,6 +100,7 @@ export const gifts: Translation<typeof korean> = {
     noneSentBody: 'All you need is a name and a mobile number.',
   },
   detail: {
+    title: 'Gift details',
     status: 'Status',
     phone: 'Mobile number',
     message: 'Message',

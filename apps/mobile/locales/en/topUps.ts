@@ -18,10 +18,11 @@ export const topUps: Translation<typeof korean> = {
     Refunded: 'Refunded',
   },
   enter: {
-    question: 'How much will you top up?',
+    question: 'How much?',
     room: 'You can top up {{room, won}} more this month',
     step: 'Top up in steps of {{step, won}}',
-    addAccount: 'Add an account to continue',
+    addAccount: 'Add an account',
+    underReview: 'You cannot top up right now',
     noRoom: 'You have reached this month’s limit',
     noRoomHint: 'You can top up {{limit, won}} a month. The limit starts again on the 1st.',
   },
@@ -92,7 +93,7 @@ export const topUps: Translation<typeof korean> = {
     open: 'Request refund',
     available: 'You can get {{amount, won}} refunded',
     effect:
-      'The {{amount, won}} in vouchers that is left leaves your balance at once. This cannot be undone.',
+      'The remaining {{amount, won}} in vouchers leaves your balance at once. This cannot be undone.',
     done: 'Refund requested',
   },
   request: {
@@ -106,6 +107,7 @@ export const topUps: Translation<typeof korean> = {
     confirm: 'Get {{amount, won}} back',
     promptDetail: 'To {{account}}',
     leftBalance: '{{amount, won}} in vouchers has left your balance.',
+    pickBelow: 'It has not reached your bank. Pick another account below.',
     none: 'There is nothing to cancel or refund now',
   },
   payout: {

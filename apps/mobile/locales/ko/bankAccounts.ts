@@ -8,7 +8,7 @@ export const bankAccounts = {
   add: '계좌 추가',
   account: '계좌',
   holder: '예금주',
-  addedOn: '등록한 날',
+  addedOn: '등록일',
   default: '기본',
   closed: '해지됨',
   closedHint: '은행에서 해지된 계좌라 쓸 수 없어요. 삭제하고 다른 계좌를 등록해 주세요.',
@@ -35,7 +35,7 @@ export const bankAccounts = {
   },
   form: {
     heading: '어떤 계좌를 등록할까요?',
-    ownOnly: '예금주가 {{name}} 님인 계좌만 등록할 수 있어요.',
+    ownOnly: '예금주가 {{name}}님인 계좌만 등록할 수 있어요.',
     number: '계좌번호',
     numberHint: '통장에 적힌 숫자를 그대로 입력해 주세요.',
     badNumber: '계좌번호는 숫자 {{min}}~{{max}}자리예요. 다시 확인해 주세요.',

@@ -24,10 +24,11 @@ export const common = {
   reference: '거래 번호',
   tabs: { History: '내역', PayQr: 'QR 결제', Home: '홈', Nearby: '주변', Settings: '설정' },
   amount: {
-    label: '금액',
     add: '{{amount, won}} 더하기',
+    afterReset: '비밀번호를 재설정해서 {{until, dayTime}}까지는 {{remaining, won}}만 쓸 수 있어요.',
     erase: '한 글자 지우기',
   },
+  amountChanged: { title: '금액이 바뀌었어요', review: '바뀐 금액 확인하기' },
   offline: {
     title: '연결이 끊겼어요',
     stale: '새 정보를 받지 못했어요',
@@ -65,7 +66,8 @@ export const common = {
     KEY_REUSED: '이미 처리된 요청과 겹쳐요. 내역을 확인해 주세요.',
     KEY_CLOSED: '그만둔 요청이에요. 처음부터 다시 해 주세요.',
     INSUFFICIENT_BALANCE: '잔액이 부족해요. {{shortfall, won}}이 더 필요해요.',
-    AMOUNT_CHANGED: '금액이 {{amount, won}}으로 바뀌었어요. 확인하고 다시 진행해 주세요.',
+    AMOUNT_CHANGED:
+      '새 금액은 {{amount, won}}이에요. 아직 처리하지 않았으니 확인하고 다시 진행해 주세요.',
     UNDER_REVIEW: '안전을 위해 거래를 검토 중이에요. 검토가 끝나면 알려 드릴게요.',
   } satisfies RefusalTexts<typeof generalRefusals>,
 };

@@ -34,7 +34,7 @@ export const history = {
   empty: {
     title: '아직 이용 내역이 없어요',
     body: '충전, 결제, 선물 내역이 여기에 모여요.',
-    action: '첫 충전 하기',
+    action: '첫 충전하기',
   },
   noMatch: {
     title: '조건에 맞는 내역이 없어요',

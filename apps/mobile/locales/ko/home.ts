@@ -1,6 +1,6 @@
 export const home = {
   greeting: '안녕하세요',
-  name: '{{name}} 님',
+  name: '{{name}}님',
   balance: '상품권 잔액',
   hide: '잔액 숨기기',
   show: '잔액 보기',

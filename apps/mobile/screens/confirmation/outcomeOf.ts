@@ -1,3 +1,4 @@
+import type { RefusalCode } from '@voucher/core';
 import type { TFunction } from 'i18next';
 import { isRefusal } from '@/api/errors';
 import { goToTab, navigationRef } from '@/app/navigation';
@@ -18,9 +19,23 @@ export interface Outcome {
   title: string;
   body: string;
   buttons: ButtonProps[];
+  /** The figure that was confirmed no longer holds, and would mislead beside the new one. */
+  hidesSummary?: boolean;
   /** What closing the sheet means. Without it, the sheet stays. */
   onClose?: () => void;
 }
+
+/** Sending the same request again cannot mend these. */
+const FINAL_REFUSALS: RefusalCode[] = [
+  'MONTHLY_LIMIT',
+  'DAILY_GIFT_LIMIT',
+  'RESET_LIMIT',
+  'TOO_MANY_NAME_MISMATCHES',
+  'GIFT_ALREADY_CLAIMED',
+  'GIFT_ALREADY_RETURNED',
+  'CANCEL_NOT_ALLOWED',
+  'REFUND_NOT_ALLOWED',
+];
 
 function refused(
   t: TFunction,
@@ -38,8 +53,17 @@ function refused(
     onClose: close,
   } as const;
 
-  // Sending the same request again cannot mend these three.
-  if (isRefusal(error, 'AMOUNT_CHANGED')) return { ...outcome, buttons: [closeButton] };
+  if (FINAL_REFUSALS.some((code) => isRefusal(error, code)))
+    return { ...outcome, buttons: [closeButton] };
+  if (isRefusal(error, 'AMOUNT_CHANGED'))
+    return {
+      ...outcome,
+      tone: 'warning',
+      icon: 'swap-vertical',
+      title: t('common.amountChanged.title'),
+      hidesSummary: true,
+      buttons: [{ label: t('common.amountChanged.review'), onPress: close }],
+    };
   if (isRefusal(error, 'UNDER_REVIEW'))
     return { ...outcome, tone: 'warning', icon: 'hourglass-outline', buttons: [closeButton] };
   if (isRefusal(error, 'INSUFFICIENT_BALANCE')) {

@@ -1,12 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import {
-  DAILY_GIFT_LIMIT_WON,
-  checkGiftAllowance,
-  formatPhone,
-  type GiftAllowance,
-  type Refusal,
-} from '@voucher/core';
+import { DAILY_GIFT_LIMIT_WON, checkGiftAllowance, formatPhone, type Refusal } from '@voucher/core';
 import type { GiftRecipient } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +8,7 @@ import { giftQueries } from '@/api/gifts';
 import { walletQuery } from '@/api/wallet';
 import {
   AmountEntry,
+  AmountKeypad,
   Avatar,
   Button,
   Card,
@@ -23,6 +18,8 @@ import {
   QueryView,
   Text,
 } from '@/components';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useResetLimit } from '@/hooks/useResetLimit';
 import { errorText } from '@/locales/errorText';
 import { LaterStep } from './LaterStep';
 
@@ -37,6 +34,7 @@ interface AmountStepProps {
 export function AmountStep(props: AmountStepProps): ReactElement {
   const { recipient, amount, onChange, onBack, onNext } = props;
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
   const allowance = useQuery(giftQueries.allowance);
   const wallet = useQuery(walletQuery).data;
 
@@ -46,20 +44,23 @@ export function AmountStep(props: AmountStepProps): ReactElement {
       : allowance.data && checkGiftAllowance(allowance.data, amountWon);
   const blocker = refusalOf(1);
   const refusal = refusalOf(amount);
+  const most = allowance.data ? Math.min(allowance.data.giftable, allowance.data.leftToday) : 0;
+  const afterReset = useResetLimit(amount, most);
   const receivedNote = wallet?.giftReceivedUnspent
     ? t('gifts.amount.receivedStays', { amount: wallet.giftReceivedUnspent })
     : undefined;
 
-  const entry = ({ giftable, leftToday }: GiftAllowance): ReactElement => (
+  const entry = (): ReactElement => (
     <AmountEntry
       label={t('gifts.amount.question')}
       value={amount}
       onChange={onChange}
-      hint={t('gifts.amount.upTo', { amount: Math.min(giftable, leftToday) })}
+      hint={afterReset.hint ?? t('gifts.amount.upTo', { amount: most })}
       error={
-        refusal?.code === 'INSUFFICIENT_BALANCE'
+        afterReset.error ??
+        (refusal?.code === 'INSUFFICIENT_BALANCE'
           ? t('gifts.amount.tooMuch', { replace: refusal.details })
-          : refusal && errorText(t, refusal)
+          : refusal && errorText(t, refusal))
       }
     >
       {receivedNote && (
@@ -72,32 +73,39 @@ export function AmountStep(props: AmountStepProps): ReactElement {
 
   return (
     <LaterStep
+      title={isShort ? t('gifts.giftTo', { name: recipient.name }) : undefined}
       onBack={onBack}
       footer={
+        allowance.data &&
         !blocker && (
-          <Button
-            label={t('common.next')}
-            disabled={amount === 0 || refusal !== null}
-            onPress={onNext}
-          />
+          <>
+            <AmountKeypad value={amount} onChange={onChange} />
+            <Button
+              label={t('common.next')}
+              disabled={amount === 0 || refusal !== null || afterReset.error !== null}
+              onPress={onNext}
+            />
+          </>
         )
       }
     >
-      <Card flush>
-        <ListRow
-          leading={<Avatar name={recipient.name} />}
-          title={recipient.name}
-          subtitle={formatPhone(recipient.phone)}
-          trailing={
-            <IconButton
-              icon="pencil"
-              color="deep"
-              label={t('gifts.recipient.change')}
-              onPress={onBack}
-            />
-          }
-        />
-      </Card>
+      {(!isShort || blocker) && (
+        <Card flush>
+          <ListRow
+            leading={<Avatar name={recipient.name} />}
+            title={recipient.name}
+            subtitle={formatPhone(recipient.phone)}
+            trailing={
+              <IconButton
+                icon="pencil"
+                color="deep"
+                label={t('gifts.recipient.change')}
+                onPress={onBack}
+              />
+            }
+          />
+        </Card>
+      )}
       {blocker ? (
         <CannotGift blocker={blocker} receivedNote={receivedNote} />
       ) : (

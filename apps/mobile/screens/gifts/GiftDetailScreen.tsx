@@ -31,7 +31,7 @@ export function GiftDetailScreen({ route }: ScreenProps<'GiftDetail'>): ReactEle
 
   return (
     <Screen
-      title={t('gifts.box')}
+      title={t('gifts.detail.title')}
       onRefresh={query.refetch}
       footer={query.data && <GiftAction gift={query.data} />}
     >

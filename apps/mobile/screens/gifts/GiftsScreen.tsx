@@ -101,4 +101,6 @@ function GiftRow({ gift, onPress }: { gift: Gift; onPress: () => void }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ value: { alignItems: 'flex-end', gap: space.xs } });
+const styles = StyleSheet.create({
+  value: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end', gap: space.xs },
+});

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components';
 
 interface LaterStepProps {
+  title?: string;
   onBack: () => void;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** A page after the first. The phone's own Back goes one page back, as the arrow does. */
-export function LaterStep({ onBack, footer, children }: LaterStepProps): ReactElement {
+export function LaterStep({ title, onBack, footer, children }: LaterStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(true, ({ data: { action } }) => {
@@ -19,7 +20,7 @@ export function LaterStep({ onBack, footer, children }: LaterStepProps): ReactEl
   });
 
   return (
-    <Screen title={t('gifts.title')} onBack={onBack} footer={footer}>
+    <Screen title={title ?? t('gifts.title')} onBack={onBack} footer={footer}>
       {children}
     </Screen>
   );

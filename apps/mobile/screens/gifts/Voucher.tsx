@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radius, space } from '@/theme';
 
 const NOTCH = 20;
@@ -19,11 +20,12 @@ interface VoucherProps {
 /** A gift drawn as a paper voucher, the same for sender and recipient. */
 export function Voucher({ title, amount, message, corner, children }: VoucherProps): ReactElement {
   const format = useFormat();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.voucher}>
       <View style={styles.face}>
         <View style={styles.top}>
-          <Icon name="gift" size={22} color="deep" />
+          {!isNarrow && <Icon name="gift" size={22} color="deep" />}
           <Text variant="title" color="deep" style={styles.title}>
             {title}
           </Text>

@@ -3,10 +3,11 @@ import { checkBalance, quotePrice } from '@voucher/core';
 import type { Payee, Wallet } from '@voucher/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountEntry, Button, DetailRows, Screen } from '@/components';
+import { AmountEntry, AmountKeypad, Button, DetailRows, Screen } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { MoneyAction } from '@/hooks/useMoneyAction';
+import { useResetLimit } from '@/hooks/useResetLimit';
 import { errorText } from '@/locales/errorText';
 import { MoneyButton } from '@/screens/confirmation/MoneyButton';
 import { ShopCard } from './ShopCard';
@@ -24,8 +25,10 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
   const isShort = useIsShortScreen();
   const [price, setPrice] = useState(0);
   const { promoDiscount, amount } = quotePrice(price, shop.promotions);
-  const shortfall =
-    payment.busy || payment.isUnfinished ? null : checkBalance(wallet.balance, amount);
+  // While its outcome is open, this very payment may be what lowered the balance.
+  const toCheck = payment.busy || payment.isUnfinished ? 0 : amount;
+  const shortfall = checkBalance(wallet.balance, toCheck);
+  const afterReset = useResetLimit(toCheck, wallet.balance);
 
   function pay(): void {
     payment.start(
@@ -44,22 +47,25 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
     <Screen
       title={isShort ? shop.name : t('pay.price.title')}
       footer={
-        shortfall ? (
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('pay.topUp')}
-            onPress={() => navigation.navigate('TopUp')}
-          />
-        ) : (
-          <MoneyButton
-            action={payment}
-            label={price ? t('pay.price.pay', { amount }) : t('pay.price.title')}
-            disabled={!price}
-            disabledReason={wallet.fdsHold ? errorText(t, { code: 'UNDER_REVIEW' }) : null}
-            onPress={pay}
-          />
-        )
+        <>
+          {!payment.isUnfinished && <AmountKeypad value={price} onChange={setPrice} />}
+          {shortfall && !afterReset.error ? (
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t('pay.topUp')}
+              onPress={() => navigation.navigate('TopUp')}
+            />
+          ) : (
+            <MoneyButton
+              action={payment}
+              label={price ? t('pay.price.pay', { amount }) : t('pay.price.title')}
+              disabled={!price || afterReset.error !== null}
+              disabledReason={wallet.fdsHold ? errorText(t, { code: 'UNDER_REVIEW' }) : null}
+              onPress={pay}
+            />
+          )}
+        </>
       }
     >
       {!isShort && <ShopCard shop={shop} />}
@@ -67,11 +73,12 @@ export function PriceForm({ shop, wallet, payment }: PriceFormProps): ReactEleme
         value={price}
         onChange={setPrice}
         label={t('pay.price.question')}
-        hint={t('pay.price.balance', { balance: wallet.balance })}
-        error={shortfall && errorText(t, shortfall)}
+        hint={afterReset.hint ?? t('pay.price.balance', { balance: wallet.balance })}
+        error={afterReset.error ?? (shortfall && errorText(t, shortfall))}
       >
         {shop.promotions.length > 0 && (
           <DetailRows
+            tight={isShort}
             rows={[
               {
                 label: t('pay.receipt.discount'),

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, StatusBadge, Text } from '@/components';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { space } from '@/theme';
 
 export function ShopCard({ shop }: { shop: Payee }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.card}>
-      <IconTile name="storefront-outline" size={48} />
+      {!isNarrow && <IconTile name="storefront-outline" size={48} />}
       <View style={styles.texts}>
         <Text variant="title" heading={2}>
           {shop.name}

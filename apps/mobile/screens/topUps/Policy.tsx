@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, Touchable, type IconName } from '@/components';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { space } from '@/theme';
 
 export const POLICY_FIGURES = {
@@ -35,12 +36,13 @@ interface PolicyPointsProps {
 
 export function PolicyPoints({ points, faceAmount }: PolicyPointsProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const figures = { ...POLICY_FIGURES, face: faceAmount, threshold: refundThreshold(faceAmount) };
   return (
     <Card style={styles.points}>
       {points.map((point) => (
         <View key={point} style={styles.point}>
-          <Icon name={POINT_ICONS[point]} color="deep" />
+          {!isNarrow && <Icon name={POINT_ICONS[point]} color="deep" />}
           <View style={styles.texts}>
             <Text variant="label">{t(`topUps.policy.${point}.title`, figures)}</Text>
             <Text color="secondary">{t(`topUps.policy.${point}.body`, figures)}</Text>

@@ -50,7 +50,11 @@ export function RefundRequestScreen({
       <ResultView
         tone={payout.status === 'NeedsAccount' ? 'warning' : 'success'}
         title={t(calls.cancel.record ? 'topUps.cancel.done' : 'topUps.refund.done')}
-        body={t('topUps.request.leftBalance', { amount: payout.faceAmount })}
+        body={
+          payout.status === 'NeedsAccount'
+            ? t('topUps.request.pickBelow')
+            : t('topUps.request.leftBalance', { amount: payout.faceAmount })
+        }
         action={{
           label: t('common.goHome'),
           variant: payout.status === 'NeedsAccount' ? 'secondary' : 'primary',
