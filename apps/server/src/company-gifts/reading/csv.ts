@@ -1,11 +1,10 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- other workspaces compile this file too
-/// <reference path="./autodetect-decoder-stream.d.ts" />
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { readPhone } from '@voucher/core';
-import DecoderStream from 'autodetect-decoder-stream';
 import { CsvError, parse } from 'csv-parse';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { refuse } from '../../platform/refused';
 import { HEADER_SEARCH_ROWS, addRow, type Sheet } from './sheet';
 
@@ -14,6 +13,13 @@ export const DELIMITERS = [',', '\t', ';', '|'];
 const SLICE_BYTES = 16 * 1024;
 const MAX_ROW_CHARACTERS = 64 * 1024;
 const EXCEL_LAST_ROW = 1_048_576;
+
+/** What Korean Excel saves. Among all encodings, a short list can pass for Chinese or Thai. */
+const ENCODINGS = { includeEncodings: ['utf-8', 'utf-16', 'cp949'], noMatchEncoding: 'cp949' };
+
+export function encodingOf(file: Buffer): string {
+  return chardet.detect(file, ENCODINGS).encoding ?? refuse('LIST_UNREADABLE');
+}
 
 async function* slicesOf(file: Buffer): AsyncGenerator<Buffer> {
   for (let start = 0; start < file.length; start += SLICE_BYTES) {
@@ -31,7 +37,12 @@ function holdsAnotherRow(cell: string, delimiter: string): boolean {
 }
 
 /** With `topOnly`, reads just the rows where the header may be, and passes over what is malformed. */
-export async function readCsv(file: Buffer, delimiter: string, topOnly = false): Promise<Sheet> {
+export async function readCsv(
+  file: Buffer,
+  encoding: string,
+  delimiter: string,
+  topOnly = false,
+): Promise<Sheet> {
   const sheet: Sheet = { name: '', rows: [] };
   let number = 0;
   const parser = parse({
@@ -55,11 +66,7 @@ export async function readCsv(file: Buffer, delimiter: string, topOnly = false):
   try {
     await pipeline(
       Readable.from(slicesOf(topOnly ? file.subarray(0, SLICE_BYTES) : file)),
-      new DecoderStream({
-        defaultEncoding: 'cp949',
-        minConfidence: 0.99,
-        consumeSize: SLICE_BYTES,
-      }),
+      iconv.decodeStream(encoding),
       parser.resume(),
     );
   } catch (error) {

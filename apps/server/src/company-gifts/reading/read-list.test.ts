@@ -1,4 +1,5 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
+import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
@@ -71,6 +72,38 @@ describe('a list reads the same as a clean one', () => {
       }
     },
   );
+
+  test('with any three syllables as its one name', async () => {
+    const syllable = fc.integer({ min: 0xac00, max: 0xd7a3 }).map(String.fromCharCode);
+    const lists = fc.record({
+      name: fc.string({ unit: syllable, minLength: 3, maxLength: 3 }),
+      header: fc.constantFrom('name,phone,amount', '이름,휴대폰,금액'),
+      encoding: fc.constantFrom('cp949', 'utf8', 'utf16'),
+    });
+    await fc.assert(
+      fc.asyncProperty(lists, async ({ name, header, encoding }) => {
+        const file = iconv.encode(`${header}\r\n${name},01023456789,1000\r\n`, encoding);
+        expect(await read(file)).toMatchObject([{ name, problem: null }]);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+
+  test.each(['cp949', 'utf8'])(
+    'in %s, when it is too long to be judged whole',
+    async (encoding) => {
+      for (const title of ['', '1', '12']) {
+        const text = `${title}\n${HEADER}\n${`홍길동,,1000,${'복'.repeat(100)}\n`.repeat(1000)}`;
+        expect((await read(iconv.encode(text, encoding))).at(-1).name).toBe('홍길동');
+      }
+    },
+  );
+});
+
+test('a CP949 name that is also valid UTF-8 is marked, when nothing else tells the two apart', async () => {
+  const list = (header) => iconv.encode(`${header}\n탁철,01023456789,1000`, 'cp949');
+  expect(await read(list('name,phone,amount'))).toMatchObject([{ problem: 'garbled' }]);
+  expect(await read(list(HEADER))).toMatchObject([{ name: '탁철', problem: null }]);
 });
 
 test.each([
@@ -123,6 +156,7 @@ describe('a file is refused with its cause', () => {
     [`설 선물\n(단위: 천원)\n${CLEAN}`, 'LIST_NOT_IN_WON', { row: 2, note: '(단위: 천원)' }],
     [CLEAN.replace('새해', '"새해'), 'LIST_OPEN_QUOTE', { row: 2 }],
     ['%PDF-1.7\n', 'LIST_UNREADABLE', {}],
+    ['\x01\x02\x03\0\0\0\x04', 'LIST_UNREADABLE', {}],
   ])('%j: %s', async (file, code, details) => {
     expect(await refusalOf(file)).toMatchObject({
       refusal: { code, ...(Object.keys(details).length && { details }) },

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_LIST_ROWS } from '@voucher/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { refuse } from '../../platform/refused';
-import { DELIMITERS, readCsv } from './csv';
+import { DELIMITERS, encodingOf, readCsv } from './csv';
 import { hasHeader, headerScore, readHeader } from './header';
 import { markSharedNumbers, readRecipient, type Recipient } from './recipients';
 import type { Sheet, SheetRow } from './sheet';
@@ -35,9 +35,12 @@ async function readRows(file: Buffer): Promise<SheetRow[]> {
     return sheets[indexOfBest(sheets)]?.rows ?? [];
   }
 
+  const encoding = encodingOf(file);
   // The delimiter is the one that yields the header. Counting would be misled by 50,000 and by titles.
-  const tops = await Promise.all(DELIMITERS.map((delimiter) => readCsv(file, delimiter, true)));
-  return (await readCsv(file, DELIMITERS[indexOfBest(tops)]!)).rows;
+  const tops = await Promise.all(
+    DELIMITERS.map((delimiter) => readCsv(file, encoding, delimiter, true)),
+  );
+  return (await readCsv(file, encoding, DELIMITERS[indexOfBest(tops)]!)).rows;
 }
 
 /** Reads a CSV or XLSX list. A fault of one row is marked on it; a fault of the file is refused. */

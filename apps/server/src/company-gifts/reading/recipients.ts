@@ -54,6 +54,8 @@ function nameProblem(name: string): RowProblem | undefined {
   if (name === '') return 'noName';
   // Saving in an encoding that lacks a letter leaves a question mark in its place.
   if (/[\uFFFD?]/.test(name)) return 'garbled';
+  // A few names have CP949 bytes that are valid UTF-8 too: 탁철 then reads as Źö.
+  if (/^[\u0080-\u023F]+$/.test(name)) return 'garbled';
   return isValidName(name) && /\p{L}/u.test(name) ? undefined : 'badName';
 }
 
