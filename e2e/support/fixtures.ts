@@ -5,7 +5,8 @@ import { signedInStorage } from '@voucher/sandbox/app-storage';
 import { SITES } from '@voucher/sandbox/cli/sites';
 import type { Device, User } from '@voucher/sandbox/client/index';
 import { createDatabase } from '@voucher/sandbox/testing/postgres';
-import { startWorld, type World } from '@voucher/sandbox/testing/world';
+import { START_TIME, startWorld, type World } from '@voucher/sandbox/testing/world';
+import { matchClock } from './clock';
 
 export { expect };
 export { newPhone, type User } from '@voucher/sandbox/client/index';
@@ -17,7 +18,7 @@ const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1'];
 interface Fixtures {
   language: Language;
   demoData: boolean;
-  /** A sandbox of this test's own. Its books are audited when the test ends. */
+  /** A sandbox of this test's own, whose clock runs from `START_TIME`. Its books are audited when the test ends. */
   world: World;
   /** A new user, signed in on `page`, which has not been opened yet. */
   user: User;
@@ -48,8 +49,16 @@ export const test = base.extend<Fixtures>({
 
   async world({ demoData }, use) {
     const databaseUrl = await createDatabase();
-    const world = await startWorld({ databaseUrl, demoData, sites: SITES, backgroundJobs: true });
+    const world = await startWorld({
+      databaseUrl,
+      demoData,
+      sites: SITES,
+      backgroundJobs: true,
+      startsAt: START_TIME,
+      gatewayTimeoutMs: 15_000,
+    });
     await use(world);
+    await world.sandbox.jobs.stop();
     const problems = await world.auditProblems().finally(world.close);
     expect(problems, 'the audit').toEqual([]);
   },
@@ -67,8 +76,9 @@ export const test = base.extend<Fixtures>({
     expect(faults).toEqual([]);
   },
 
-  async context({ context, guard }, use) {
+  async context({ context, guard, world }, use) {
     guard(context);
+    await matchClock(context, world.now());
     await use(context);
   },
 
@@ -84,6 +94,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ baseURL: world.url });
       contexts.push(context);
       guard(context);
+      await matchClock(context, world.now());
       const page = await context.newPage();
       if (signedIn) await signIn(page, signedIn);
       return page;

@@ -8,14 +8,17 @@ export interface MovableClock extends Clock {
 export function createMovableClock({
   offsetMs,
   frozenAt,
+  startsAt,
   onMove,
 }: {
   offsetMs: number;
   frozenAt?: Date;
+  startsAt?: Date;
   onMove(offsetMs: number): void;
 }): MovableClock {
+  const aheadMs = startsAt ? startsAt.getTime() - Date.now() : 0;
   return {
-    now: () => new Date((frozenAt?.getTime() ?? Date.now()) + offsetMs),
+    now: () => new Date((frozenAt?.getTime() ?? Date.now() + aheadMs) + offsetMs),
     move(byMs) {
       offsetMs += byMs;
       onMove(offsetMs);

@@ -36,6 +36,8 @@ export interface SandboxOptions {
   demoData?: boolean;
   /** Stops the clock at this time. */
   frozenAt?: Date;
+  /** Sets the clock to this time, from which it runs on. */
+  startsAt?: Date;
   /** Without them, jobs run only when the clock is moved. */
   backgroundJobs?: boolean;
   gatewayTimeoutMs?: number;
@@ -78,6 +80,7 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
   const clock = createMovableClock({
     offsetMs: clockOffsetMs,
     frozenAt: options.frozenAt,
+    startsAt: options.startsAt,
     onMove: (offsetMs) => data.save({ clockOffsetMs: offsetMs }),
   });
   const database = await openDatabase(options, data, defer);

@@ -10,6 +10,9 @@ import { insertShop, type Shop, type ShopPlan } from '../shops';
 
 const ERROR_LEVEL = 50;
 
+/** A Tuesday morning, far from the end of a day or a month. */
+export const START_TIME = new Date('2026-03-10T10:00:00+09:00');
+
 export type WorldOptions = Omit<SandboxOptions, 'dataDir' | 'log'>;
 
 /** A throw-away sandbox, and a client for it. */
@@ -30,13 +33,18 @@ export interface World extends Client, Pick<Sandbox, 'url' | 'context' | 'advanc
   auditProblems(): Promise<string[]>;
 }
 
-export async function startWorld(options: WorldOptions): Promise<World> {
+/** `prepare` may fill the data directory before the sandbox opens it. */
+export async function startWorld(
+  options: WorldOptions,
+  prepare?: (dataDir: string) => Promise<void>,
+): Promise<World> {
   const logs: string[] = [];
   function write(line: string): void {
     logs.push(line);
     if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
   }
   const dataDir = await mkdtemp(join(tmpdir(), 'voucher-data-'));
+  await prepare?.(dataDir);
   const sandbox = await startSandbox({ ...options, dataDir, log: createLog({ write }, 'debug') });
   const { url, context, clock, advance } = sandbox;
   const client = createClient({ url });

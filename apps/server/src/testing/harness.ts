@@ -1,13 +1,15 @@
 import { createDatabase } from '@voucher/sandbox/testing/postgres';
-import { startWorld, type World, type WorldOptions } from '@voucher/sandbox/testing/world';
+import {
+  START_TIME,
+  startWorld,
+  type World,
+  type WorldOptions,
+} from '@voucher/sandbox/testing/world';
 import { afterAll, afterEach, expect } from 'vitest';
 
 export * from '@voucher/sandbox/client/index';
 export { newBizRegNo, type Shop } from '@voucher/sandbox/shops';
-export type { World };
-
-/** A Tuesday morning, far from the end of a day or a month. */
-export const START_TIME = new Date('2026-03-10T10:00:00+09:00');
+export { START_TIME, type World };
 
 /**
  * Gives a test file a server on a database of its own, with the clock stopped at `START_TIME`.
