@@ -76,10 +76,10 @@ export function readHeader(rows: SheetRow[]): Header {
     message: indexOf('message'),
   };
 
-  // Korean tables often count in thousands, and say so in the header or in a line above it.
-  for (const { number, cells } of top.slice(0, top.indexOf(header) + 1)) {
+  // Korean tables often count in thousands, and say so in the header, above it or just under it.
+  for (const { number, cells } of top.slice(0, top.indexOf(header) + 2)) {
     const notes = cells.filter((cell, index) =>
-      number === header.number ? index === at.amount : /단위|unit/i.test(cell),
+      number >= header.number ? index === at.amount : /단위|unit/i.test(cell),
     );
     const note = notes.find((cell) => LARGER_UNIT.test(plainText(cell)));
     if (note) refuse('LIST_NOT_IN_WON', { row: number, note });

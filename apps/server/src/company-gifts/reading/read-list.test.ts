@@ -154,6 +154,7 @@ describe('a file is refused with its cause', () => {
     ['이름,전화번호,휴대폰,금액', 'LIST_TWO_COLUMNS', { first: '전화번호', second: '휴대폰' }],
     ['이름,휴대폰,금액(만원)\n홍길동,01023456789,5', 'LIST_NOT_IN_WON', { row: 1 }],
     [`설 선물\n(단위: 천원)\n${CLEAN}`, 'LIST_NOT_IN_WON', { row: 2, note: '(단위: 천원)' }],
+    [CLEAN.replace('\n', '\n,,(만원),\n'), 'LIST_NOT_IN_WON', { row: 2, note: '(만원)' }],
     [CLEAN.replace('새해', '"새해'), 'LIST_OPEN_QUOTE', { row: 2 }],
     ['%PDF-1.7\n', 'LIST_UNREADABLE', {}],
     ['\x01\x02\x03\0\0\0\x04', 'LIST_UNREADABLE', {}],
