@@ -8,8 +8,7 @@ const { bin, dependencies, name } = JSON.parse(readFileSync(join(ROOT, 'package.
 export const COMMAND = join(ROOT, bin[name]);
 
 /** Builds the package's command as plain JavaScript. */
-export async function buildCommand(): Promise<void> {
-  const outdir = dirname(COMMAND);
+export async function buildCommand(outdir = dirname(COMMAND)): Promise<void> {
   rmSync(outdir, { recursive: true, force: true });
   await build({
     entryPoints: {

@@ -8,12 +8,12 @@ import { readSettings } from '@voucher/server/production/settings';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient, request } from '../client';
 import { insertShop } from '../shops';
-import { spawnStandIns, startChild } from '../testing/child';
+import { spawnStandIns } from '../testing/child';
+import { GATEWAY_KEY, productionEnv, startCommand } from '../testing/command';
 import { createDatabase } from '../testing/postgres';
 
 /** Two production servers share a database, and are killed in the middle of money calls. */
 
-const MAIN = new URL('./main.ts', import.meta.url);
 const PATIENTLY = { timeout: 60_000, interval: 100 };
 const KILLS = 20;
 const USERS = 20;
@@ -21,7 +21,6 @@ const USERS = 20;
 const USERS_AT_ONCE = 4;
 const VISITS_EACH = (KILLS * USERS_AT_ONCE) / USERS;
 const CALLS_A_VISIT = 5;
-const key = 'k'.repeat(32);
 const dataDir = mkdtempSync(join(tmpdir(), 'voucher-test-'));
 const servers = [];
 const acknowledged = { top_ups: [], payouts: [], payments: [], gifts: [] };
@@ -29,7 +28,7 @@ let standIns, env, observer, onCall;
 let turn = 0;
 let unanswered = 0;
 
-const startServer = () => startChild(MAIN, ['serve'], env);
+const startServer = () => startCommand(['serve'], env);
 const rowsOf = async (query) => (await observer.context.db.execute(query)).rows;
 
 /** Takes the servers in turn, and repeats an unanswered call, key and all, on the other one. */
@@ -87,20 +86,8 @@ async function crashAt(callNumber, delayMs) {
 }
 
 beforeAll(async () => {
-  standIns = await spawnStandIns({ dataDir, key, latencyMs: 30 });
-  env = {
-    DATABASE_URL: await createDatabase(),
-    SECRET_KEY: 's'.repeat(32),
-    BANK_URL: `${standIns.url}/bank`,
-    BANK_KEY: key,
-    SMS_URL: `${standIns.url}/sms`,
-    SMS_KEY: key,
-    PUSH_URL: standIns.url,
-    CARD_NETWORK_KEY: 'c'.repeat(32),
-    GATEWAY_TIMEOUT_MS: '8000',
-    DATABASE_POOL_SIZE: '4',
-    PORT: '0',
-  };
+  standIns = await spawnStandIns({ dataDir, key: GATEWAY_KEY, latencyMs: 30 });
+  env = { ...productionEnv(await createDatabase(), standIns.url), DATABASE_POOL_SIZE: '4' };
   servers.push(...(await Promise.all([startServer(), startServer()])));
   observer = await openServer(readSettings(env));
 });

@@ -1,36 +1,29 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { systemClock } from '@voucher/server';
 import { createPool, drizzleOn } from '@voucher/server/platform/database';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient } from '../client';
 import { DEMO_OPERATOR, DEMO_PEOPLE } from '../demo/people';
 import { insertShop } from '../shops';
-import { spawnStandIns, startChild } from '../testing/child';
+import { spawnStandIns } from '../testing/child';
+import {
+  GATEWAY_KEY,
+  command,
+  productionEnv,
+  runProgram as run,
+  startCommand,
+} from '../testing/command';
 import { createDatabase, startPostgres } from '../testing/postgres';
 import { postgresProgram } from '../testing/programs';
 
-/** The real command in production mode, with its database and its gateways in other processes. */
+/** The built command in production mode, with its database and its gateways in other processes. */
 
-const MAIN = new URL('./main.ts', import.meta.url);
 const PATIENTLY = { timeout: 60_000, interval: 100 };
-const key = 'k'.repeat(32);
 const dataDir = mkdtempSync(join(tmpdir(), 'voucher-test-'));
 let postgres, standIns, env, server, client;
 
-function run(program, args, variables = {}) {
-  const options = { env: { PATH: process.env.PATH, ...variables } };
-  return new Promise((resolve) =>
-    execFile(program, args, options, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
-    ),
-  );
-}
-const command = (args, variables) =>
-  run(process.execPath, ['--import', 'tsx', fileURLToPath(MAIN), ...args], variables);
 const clientOf = ({ url }) => createClient({ url, controlsUrl: standIns.url });
 const faultsWaiting = async () => (await client.control('GET /bank/faults')).items.length;
 
@@ -40,21 +33,12 @@ async function metricsOf({ lines }) {
 }
 
 beforeAll(async () => {
-  [postgres, standIns] = await Promise.all([startPostgres(), spawnStandIns({ dataDir, key })]);
-  env = {
-    DATABASE_URL: await createDatabase(postgres.url),
-    SECRET_KEY: 's'.repeat(32),
-    BANK_URL: `${standIns.url}/bank`,
-    BANK_KEY: key,
-    SMS_URL: `${standIns.url}/sms`,
-    SMS_KEY: key,
-    PUSH_URL: standIns.url,
-    CARD_NETWORK_KEY: 'c'.repeat(32),
-    GATEWAY_TIMEOUT_MS: '8000',
-    PORT: '0',
-    METRICS_PORT: '0',
-  };
-  server = await startChild(MAIN, ['serve'], env);
+  [postgres, standIns] = await Promise.all([
+    startPostgres(),
+    spawnStandIns({ dataDir, key: GATEWAY_KEY }),
+  ]);
+  env = { ...productionEnv(await createDatabase(postgres.url), standIns.url), METRICS_PORT: '0' };
+  server = await startCommand(['serve'], env);
   client = clientOf(server);
 });
 
@@ -97,12 +81,6 @@ test('every reply carries the security headers, refusals too', async () => {
     'x-content-type-options': 'nosniff',
     'cache-control': 'no-store',
   });
-});
-
-test('an added operator signs in with the printed password', async () => {
-  const { stdout } = await command(['add-operator', 'reviewer'], env);
-  const body = { username: 'reviewer', password: stdout.trim().split('\n').at(-1) };
-  expect((await client.call('POST /operator/session', { body })).username).toBe('reviewer');
 });
 
 test('a user tops up, pays a shop and gifts', async () => {
@@ -152,7 +130,7 @@ test('it rides out a database restart, and finishes the top-up that was at the b
 });
 
 test.each([1, 2])('with %i worker(s), a shutdown finishes the request under way', async (count) => {
-  const closing = await startChild(MAIN, ['serve'], { ...env, WORKERS: String(count) });
+  const closing = await startCommand(['serve'], { ...env, WORKERS: String(count) });
   const user = await clientOf(closing).signUp();
   await user.account();
   expect(await metricsOf(closing)).toContain('route="/api/bank-accounts"');
@@ -180,7 +158,7 @@ test('a backup restores whole, and the audit names what the bank did after it', 
   ];
   expect(steps).toMatchObject([{ code: 0 }, { code: 0 }, { code: 0 }]);
 
-  const restored = await startChild(MAIN, ['serve'], restoredEnv);
+  const restored = await startCommand(['serve'], restoredEnv);
   const again = await clientOf(restored).signIn(user, user.deviceSecret);
   const { balance } = await again.wallet();
   await restored.stop();

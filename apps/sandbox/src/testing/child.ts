@@ -13,13 +13,14 @@ export interface Child {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs a TypeScript program in a process of its own, and waits until it prints its address. */
+/** Runs a program in a process of its own, and waits until it prints its address. */
 export async function startChild(
   script: URL,
   args: string[] = [],
   env: NodeJS.ProcessEnv = {},
 ): Promise<Child> {
-  const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(script), ...args], {
+  const loader = script.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, fileURLToPath(script), ...args], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
