@@ -6,6 +6,8 @@ import { explainFailure } from '@voucher/server/production/start-up-error';
 import { ROOT, run } from './run';
 
 const REPORTS = join(ROOT, '.cache/reports');
+/** Compilers make much short-lived garbage, which a larger young generation collects less often. */
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
 
 interface Tally {
   passed: number;
@@ -41,16 +43,20 @@ const STEPS: Step[] = [
     tally: playwrightTally,
   },
   {
+    name: 'Android and iOS bundles',
+    // Each further worker would load and warm up Babel again.
+    command: 'npm run export:native -w apps/mobile -- --max-workers=1',
+  },
+  {
     name: 'unit and database tests',
     command: `npx vitest run --maxWorkers=2 --reporter=default --reporter=json --outputFile="${reportPath('vitest')}"`,
     tally: () => jestStyleTally('vitest'),
   },
   {
     name: 'component tests',
-    command: `npm test -w apps/mobile -- --runInBand --json --outputFile="${reportPath('jest')}"`,
+    command: `npm test -w apps/mobile -- --json --outputFile="${reportPath('jest')}"`,
     tally: () => jestStyleTally('jest'),
   },
-  { name: 'Android and iOS bundles', command: 'npm run export:native -w apps/mobile' },
   { name: 'lint', command: 'npm run lint' },
   { name: 'types', command: 'npm run typecheck' },
 ];
@@ -73,7 +79,7 @@ async function runSteps(): Promise<Tally> {
     for (const step of waiting) {
       console.log(`start ${step.name}`);
       const startedAt = performance.now();
-      const { ok, output } = await run(step.command, step.env);
+      const { ok, output } = await run(step.command, { NODE_OPTIONS, ...step.env });
       const { passed, failed } = tallyOf(step, ok);
       total.passed += passed;
       total.failed += failed;
@@ -85,7 +91,8 @@ async function runSteps(): Promise<Tally> {
     }
   }
 
-  const lanes = Math.max(2, Math.floor(availableParallelism() / 2));
+  // Two of the steps keep two cores busy each, so more lanes would only slow them.
+  const lanes = availableParallelism() >= 4 ? 3 : 2;
   await Promise.all(Array.from({ length: lanes }, lane));
   return total;
 }

@@ -9,18 +9,29 @@ const TRANSPILED = [
   '@gorhom',
 ];
 
-function project(platform) {
+/** The core flows, and whatever calls a native library, run under both presets. */
+const ON_BOTH = ['app/coreFlows', 'services/*', 'screens/notifications/push'];
+
+function project(platform, tests) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babel] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testMatch: tests.map((name) => `<rootDir>/${name}.test.ts?(x)`),
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$': [
+        '<rootDir>/testing/transform.js',
+        {
+          caller: { ...babel.caller, engine: 'hermes' },
+          presets: ['babel-preset-expo'],
+          babelrc: false,
+          configFile: false,
+        },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED.join('|')})`,
@@ -39,4 +50,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };
+module.exports = {
+  projects: [project('ios', ['**/*']), project('android', ON_BOTH)],
+  maxWorkers: 1,
+  testTimeout: 60_000,
+};

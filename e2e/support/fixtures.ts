@@ -4,7 +4,7 @@ import type { Language } from '@voucher/core';
 import { signedInStorage } from '@voucher/sandbox/app-storage';
 import { SITES } from '@voucher/sandbox/cli/sites';
 import type { Device, User } from '@voucher/sandbox/client/index';
-import { createDatabase } from '@voucher/sandbox/testing/postgres';
+import { createMigratedDatabase } from '@voucher/sandbox/testing/postgres';
 import { START_TIME, startWorld, type World } from '@voucher/sandbox/testing/world';
 import { matchClock } from './clock';
 
@@ -48,7 +48,7 @@ export const test = base.extend<Fixtures>({
   baseURL: ({ world }, use) => use(world.url),
 
   async world({ demoData }, use) {
-    const databaseUrl = await createDatabase();
+    const databaseUrl = await createMigratedDatabase();
     const world = await startWorld({
       databaseUrl,
       demoData,

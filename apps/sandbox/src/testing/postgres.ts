@@ -4,6 +4,7 @@ import { appendFile, chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { migrate } from '@voucher/server/platform/migrate';
 import { isRoot, postgresProgram } from './programs';
 
 const run = promisify(execFile);
@@ -76,11 +77,34 @@ export async function startPostgres({
   };
 }
 
-/** Makes an empty database, by default on the test run's own server, and returns its address. */
-export async function createDatabase(serverUrl = process.env.TEST_POSTGRES_URL!): Promise<string> {
+const TEMPLATE = 'migrated';
+
+async function copyDatabase(
+  serverUrl: string,
+  template: string,
+  name = `voucher_${randomUUID().replaceAll('-', '')}`,
+): Promise<string> {
   const url = new URL(serverUrl);
-  const name = `voucher_${randomUUID().replaceAll('-', '')}`;
-  await run(postgresProgram('createdb'), [`--maintenance-db=${serverUrl}`, name]);
+  await run(postgresProgram('createdb'), [
+    `--maintenance-db=${serverUrl}`,
+    `--template=${template}`,
+    name,
+  ]);
   url.pathname = name;
   return url.href;
+}
+
+/** Makes an empty database, by default on the test run's own server, and returns its address. */
+export function createDatabase(serverUrl = process.env.TEST_POSTGRES_URL!): Promise<string> {
+  return copyDatabase(serverUrl, 'template1');
+}
+
+export async function createTemplate(serverUrl: string): Promise<void> {
+  const connectionString = await copyDatabase(serverUrl, 'template1', TEMPLATE);
+  await migrate({ database: { connectionString, max: 1 } });
+}
+
+/** Like `createDatabase`, with the tables already there. */
+export function createMigratedDatabase(): Promise<string> {
+  return copyDatabase(process.env.TEST_POSTGRES_URL!, TEMPLATE);
 }

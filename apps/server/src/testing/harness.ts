@@ -1,4 +1,4 @@
-import { createDatabase } from '@voucher/sandbox/testing/postgres';
+import { createMigratedDatabase } from '@voucher/sandbox/testing/postgres';
 import {
   START_TIME,
   startWorld,
@@ -22,7 +22,7 @@ export async function useWorld({
   const world = await startWorld({
     frozenAt: START_TIME,
     gatewayTimeoutMs: 15_000,
-    ...(embedded ? { inMemory: true } : { databaseUrl: await createDatabase() }),
+    ...(embedded ? { inMemory: true } : { databaseUrl: await createMigratedDatabase() }),
     ...options,
   });
 
