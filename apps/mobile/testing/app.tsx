@@ -17,13 +17,19 @@ import { endSession } from '@/stores/session';
 /** The whole app, in English, talking to the in-memory fake over HTTP. */
 
 export let fake: Fake;
+let release: string | undefined;
+
+/** Has the fake serve the database that a release saved. Call it at the top of the file. */
+export function serveRelease(version: string) {
+  release = version;
+}
 
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeAll(async () => {
   // Real replies arrive when they will, and React would warn of each one.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  fake = await startFake();
+  fake = await startFake(release);
   http.defaults.baseURL = fake.apiUrl;
 }, 120_000);
 

@@ -27,11 +27,14 @@ export interface Fake {
   stop(): Promise<void>;
 }
 
-/** Starts the in-memory fake. This file imports only Node's own modules, so that Jest can load it. */
-export async function startFake(): Promise<Fake> {
+/**
+ * Starts the fake: in memory, or on a copy of the data that `release` saved. This file imports only
+ * Node's own modules, so that Jest can load it.
+ */
+export async function startFake(release = ''): Promise<Fake> {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', '--eval', "import('@voucher/sandbox/fake/main')"],
+    ['--import', 'tsx', '--eval', "import('@voucher/sandbox/fake/main')", release],
     { stdio: ['pipe', 'pipe', 'inherit'] },
   );
   const exited = once(child, 'exit');

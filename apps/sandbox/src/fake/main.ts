@@ -1,7 +1,8 @@
 import type { Person } from '../client';
 import { answerError } from '../problems';
 import type { ShopPlan } from '../shops';
-import { startWorld, type World } from '../testing/world';
+import { openRelease } from '../testing/releases/saved';
+import { startWorld, type World, type WorldOptions } from '../testing/world';
 import { interfereWithCalls } from './interference';
 
 /**
@@ -13,7 +14,7 @@ export interface UserPlan extends Partial<Person> {
   topUp?: number;
 }
 
-const world: World = await startWorld({
+const options: WorldOptions = {
   inMemory: true,
   backgroundJobs: true,
   beforeListening(http) {
@@ -31,7 +32,9 @@ const world: World = await startWorld({
       { prefix: '/sandbox/api' },
     );
   },
-});
+};
+const [, release] = process.argv;
+const world: World = await (release ? openRelease(release, options) : startWorld(options));
 console.log(world.url);
 
 // Its input closes when the test process ends, however that happens.
