@@ -1,13 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import {
-  cleanup,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-  within,
-  configure,
-} from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { startFake, type Fake } from '@voucher/sandbox/fake/client';
 import { http } from '@/api/client';
 import { App } from '@/app/App';
@@ -23,9 +15,6 @@ let release: string | undefined;
 export function serveRelease(version: string) {
   release = version;
 }
-
-// On a first run, a library is compiled when a screen first uses it, in the middle of a wait.
-configure({ asyncUtilTimeout: 90_000 });
 
 beforeAll(async () => {
   // Real replies arrive when they will, and React would warn of each one.

@@ -131,6 +131,8 @@ jest.mock('expo-notifications', () => {
 });
 
 require('react-native-reanimated').setUpTests();
+// On a first run, a library is compiled when a screen first uses it, in the middle of a wait.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 90_000 });
 
 beforeEach(async () => {
   resetPhone();
