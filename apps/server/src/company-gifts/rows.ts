@@ -1,6 +1,6 @@
 import type { RowOutcome } from '@voucher/core';
 import { PAGE_SIZE, type ListRow, type Page, type RowGroup } from '@voucher/core/api';
-import { and, count, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { gifts } from '../gifts/tables';
 import type { Context } from '../platform/context';
 import type { StoredList } from './occasions';
@@ -39,17 +39,19 @@ export async function readRows(
   pageSize = PAGE_SIZE,
 ): Promise<Page<ListRow>> {
   const itsGroup = groupOf(list, clock.now());
+  const remaining = and(eq(giftListRows.listId, list.id), gt(giftListRows.row, Number(cursor)));
+  // Until a new list has statistics, PostgreSQL would join all its remaining rows before it limits.
+  const nextRows = db
+    .select({ row: giftListRows.row })
+    .from(giftListRows)
+    .where(remaining)
+    .orderBy(giftListRows.row)
+    .limit(pageSize + 1);
   const rows = await db
     .select({ ...getTableColumns(giftListRows), group: itsGroup, returnReason: gifts.returnReason })
     .from(giftListRows)
     .leftJoin(gifts, itsGift)
-    .where(
-      and(
-        eq(giftListRows.listId, list.id),
-        gt(giftListRows.row, Number(cursor)),
-        group && eq(itsGroup, group),
-      ),
-    )
+    .where(and(remaining, group ? eq(itsGroup, group) : inArray(giftListRows.row, nextRows)))
     .orderBy(giftListRows.row)
     .limit(pageSize + 1);
 
