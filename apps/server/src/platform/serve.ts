@@ -14,6 +14,7 @@ import type { Callers } from '../guards';
 import type { Context } from './context';
 import type { Job } from './jobs';
 import { createRateLimit } from './rate-limit';
+import { createRightOfWay } from './right-of-way';
 
 export type Guard<Caller> = (context: Context, request: FastifyRequest) => Promise<Caller>;
 export type Guards = { [Kind in Access]: Guard<Callers[Kind]> };
@@ -78,6 +79,7 @@ export async function createServe(
   guards: Guards,
 ): Promise<Serve> {
   const limitRate = await createRateLimit(http, context);
+  const takeTurn = createRightOfWay();
   http.decorateRequest('caller');
 
   return (name, handler) => {
@@ -85,6 +87,7 @@ export async function createServe(
     const [method, path] = name.split(' ') as [string, string];
     const guard = guards[route.access];
     const admit = async (request: FastifyRequest): Promise<void> => {
+      await takeTurn(route.priority);
       request.caller = await guard(context, request);
       await limitRate(request, route.access);
     };

@@ -8,6 +8,9 @@ import { refuse } from '../platform/refused';
 export const SESSION_LIFE_MS = 180 * DAY_MS;
 const LIFE_MS = { accessToken: 15 * MINUTE_MS, refreshToken: SESSION_LIFE_MS };
 
+/** An open app sends the same token every few seconds, and its signature needs checking only once. */
+const TOKENS_REMEMBERED = 10_000;
+
 export interface TokenClaims {
   sessionId: string;
   generation: number;
@@ -24,7 +27,12 @@ function codecFor(keys: Keys): Codec {
     codecs.set(keys, {
       sign: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
       // Expiry is checked below, against the injected clock.
-      verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+      verify: createVerifier({
+        key,
+        algorithms: ['HS256'],
+        ignoreExpiration: true,
+        cache: TOKENS_REMEMBERED,
+      }),
     });
   }
   return codecs.get(keys)!;

@@ -64,6 +64,7 @@ export const bankAccountRoutes = {
   'POST /bank-accounts': {
     summary: 'Registers an account, once the bank confirms that the user holds it',
     access: 'user',
+    priority: 'givesWay',
     body: z.object({
       bankCode: z.string().refine(isBankCode, 'Not the three-digit code of a supported bank'),
       accountNumber,

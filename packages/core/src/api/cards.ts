@@ -90,6 +90,7 @@ export const cardRoutes = {
   'POST /card-network/authorize': {
     summary: "Pays a shop from the balance of the card's wallet, or declines",
     access: 'cardNetwork',
+    priority: 'payment',
     body: z.object({ transactionId, cardNumber, merchantCode, price: amountWon }),
     reply: authorization,
   },

@@ -80,6 +80,7 @@ export const mallRoutes = {
   'POST /mall/payment-requests': {
     summary: 'A mall asks to be paid for an order. A repeat returns the same request.',
     access: 'mall',
+    priority: 'payment',
     body: z.object({
       orderId: text(64).min(1).describe("The mall's own id, new for each attempt to pay"),
       title: text(100).overwrite(tidyLine).min(1).describe('What is bought, shown to the user'),

@@ -70,12 +70,14 @@ export const paymentRoutes = {
   'GET /payees/:merchantCode': {
     summary: 'The shop behind a scanned or typed code, if this user can pay it',
     access: 'user',
+    priority: 'payment',
     params: z.object({ merchantCode }),
     reply: payee,
   },
   'POST /payments': {
     summary: 'Pays a shop by its QR or code',
     access: 'user',
+    priority: 'payment',
     body: moneyCall.extend({ merchantCode, price: amountWon }),
     reply: payment,
   },

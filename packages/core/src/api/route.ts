@@ -10,6 +10,8 @@ export type Access = 'public' | 'device' | 'user' | 'operator' | 'cardNetwork' |
 export interface Route {
   summary: string;
   access: Access;
+  /** Routes that see rushes give way to those for which a customer stands at a till. */
+  priority?: 'payment' | 'givesWay';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

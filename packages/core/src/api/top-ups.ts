@@ -95,6 +95,7 @@ export const topUpRoutes = {
     summary:
       'Buys vouchers from a bank account. Answers 202, Pending, while the bank has not decided. expectedAmount is the charge.',
     access: 'user',
+    priority: 'givesWay',
     body: moneyCall.extend({ accountId: id, faceAmount: amountWon }),
     reply: topUp,
   },
