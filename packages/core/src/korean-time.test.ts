@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dayPeriod, koreanDay, koreanMonth, later, monthPeriod } from './korean-time';
+import {
+  dayAround,
+  dayPeriod,
+  koreanDay,
+  koreanMonth,
+  later,
+  monthAround,
+  monthPeriod,
+} from './korean-time';
 
 test('the day and the month turn at midnight in Korea', () => {
   const midnight = new Date('2026-12-31T15:00:00Z');
@@ -38,4 +46,13 @@ test('every instant lies in its own day and month, and periods leave no gap', ()
     }),
     { seed: 1 },
   );
+});
+
+test('the period around an instant follows the clock across midnight, and back', () => {
+  const midnight = new Date('2026-12-31T15:00:00Z');
+  for (const around of [dayAround, monthAround]) {
+    expect(around(later(midnight, -1)).end).toEqual(midnight);
+    expect(around(midnight).start).toEqual(midnight);
+    expect(around(later(midnight, -1)).end).toEqual(midnight);
+  }
 });

@@ -39,3 +39,13 @@ export function monthPeriod(month: string): Period {
   const nextMonth = koreanMonth(later(start, 32 * DAY_MS));
   return { start, end: dayPeriod(`${nextMonth}-01`).start };
 }
+
+/** A time zone look-up is slow, and nearly every call falls in the same period as the last. */
+function remembering(periodAround: (instant: Date) => Period): (instant: Date) => Period {
+  let last: Period | undefined;
+  return (instant) =>
+    last && instant >= last.start && instant < last.end ? last : (last = periodAround(instant));
+}
+
+export const dayAround = remembering((instant) => dayPeriod(koreanDay(instant)));
+export const monthAround = remembering((instant) => monthPeriod(koreanMonth(instant)));

@@ -1,5 +1,5 @@
 import { romanize } from 'es-hangul';
-import { DAY_MS, dayPeriod, koreanDay, later } from './korean-time';
+import { DAY_MS, dayAround, later } from './korean-time';
 import type { Language } from './languages';
 import { shareRoundedDown } from './money';
 import { MAX_PERCENT_OFF, type Benefit } from './promotions';
@@ -86,7 +86,7 @@ export function isValidBenefit({ benefitType, value }: Benefit): boolean {
 
 /** The Korean midnight that ends the last of `days` days, today being the first. */
 export function endOfDays(now: Date, days: number): Date {
-  return later(dayPeriod(koreanDay(now)).start, days * DAY_MS);
+  return later(dayAround(now).start, days * DAY_MS);
 }
 
 export interface CancellableSale {

@@ -2,39 +2,35 @@ import {
   DAILY_GIFT_LIMIT_WON,
   MAX_NAME_MISMATCHES_A_DAY,
   balanceOf,
-  dayPeriod,
-  koreanDay,
+  dayAround,
   ofKind,
   type GiftAllowance,
   type Lot,
 } from '@voucher/core';
-import { and, eq, gte, sql } from 'drizzle-orm';
 import { loadLots } from '../ledger/reads';
+import type { Lookup } from '../platform/lookups';
 import type { Reader } from '../platform/operation';
-import { gifts } from './tables';
 
 /** Returned gifts count against no limit. */
-export const GIFTED_WON = sql<number>`coalesce(sum(${gifts.amount}) filter (where ${gifts.status} <> 'Returned'), 0)`;
+export const GIFTED_WON = `coalesce(sum(amount) filter (where status <> 'Returned'), 0)`;
+
+/** A key is a user's id and the start of a day. */
+const dayTotals: Lookup<{ gifted: number; mismatches: number }> = {
+  name: 'gift totals of a day',
+  text: `select asked as key, totals.* from unnest($1::text[]) asked,
+           lateral (select ${GIFTED_WON} gifted, count(*) filter (where return_reason = 'nameMismatch') mismatches from gifts
+                    where sender_id = split_part(asked, ' ', 1)::uuid
+                      and created_at >= split_part(asked, ' ', 2)::timestamptz) totals`,
+};
 
 /** With the lots that a gift may draw on. */
 export async function loadAllowance(
-  reader: Reader,
+  reader: Pick<Reader, 'find' | 'now'>,
   userId: string,
 ): Promise<GiftAllowance & { lots: Lot[] }> {
   const [openLots, [today]] = await Promise.all([
     loadLots(reader, userId),
-    reader.db
-      .select({
-        gifted: GIFTED_WON,
-        mismatches: sql<number>`count(*) filter (where ${gifts.returnReason} = 'nameMismatch')`,
-      })
-      .from(gifts)
-      .where(
-        and(
-          eq(gifts.senderId, userId),
-          gte(gifts.createdAt, dayPeriod(koreanDay(reader.now)).start),
-        ),
-      ),
+    reader.find(dayTotals, `${userId} ${dayAround(reader.now).start.toISOString()}`),
   ]);
   const lots = ofKind(openLots, 'topUp');
   return {

@@ -8,7 +8,7 @@ import { takeBackGift } from './take-back';
 
 export const giftsFeature: Feature = {
   routes(serve, context) {
-    const { db, find, clock } = context;
+    const { find, clock } = context;
     serve('POST /gifts', ({ caller, body }) => sendGift(context, caller, body));
     serve('GET /gifts', ({ caller, query }) => listGifts(context, caller.userId, query));
     serve('GET /gifts/:id', ({ caller, params }) => readGift(context, caller.userId, params.id));
@@ -20,7 +20,7 @@ export const giftsFeature: Feature = {
     );
     serve('GET /new-gifts', ({ caller }) => listNewGifts(context, caller.userId));
     serve('GET /gift-allowance', ({ caller }) =>
-      loadAllowance({ db, find, now: clock.now() }, caller.userId),
+      loadAllowance({ find, now: clock.now() }, caller.userId),
     );
     serve('GET /gift-recipients', async ({ caller }) => ({
       items: await listRecipients(context, caller.userId),

@@ -7,7 +7,7 @@ import {
   screenGift,
 } from '@voucher/core';
 import type { Gift, ParsedInput } from '@voucher/core/api';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { runMoneyCall } from '../confirmation/money-call';
 import { loadResetAllowance } from '../confirmation/reset-limit';
 import { checkNotUnderReview, holdForReview } from '../fraud/hold';
@@ -31,7 +31,7 @@ async function loadNewDeviceTotal(
   if (newUntil && newUntil <= reader.now) return null;
   const { reviewedAt } = await reader.wallet(userId);
   const [row] = await reader.db
-    .select({ gifted: GIFTED_WON })
+    .select({ gifted: sql<number>`${sql.raw(GIFTED_WON)}` })
     .from(gifts)
     .where(
       and(

@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A new connection has to prepare its statements again, while a payment waits. */
+const IDLE_TIMEOUT_MS = 240_000;
 
 /** The pool, or one transaction. */
 export type Db = Omit<NodePgDatabase, '$client'>;
@@ -24,6 +26,7 @@ export function createPool(config: Config['database'], log?: Logger): pg.Pool {
   const pool = new pg.Pool({
     pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     ...config,
   });
   // Without listeners, a database restart would end the process. The queries under way fail by themselves.
