@@ -1,4 +1,4 @@
-import { koreanMonth, monthPeriod } from '@voucher/core';
+import { monthAround } from '@voucher/core';
 import type { Lookup } from '../platform/lookups';
 import type { Reader } from '../platform/operation';
 
@@ -18,7 +18,7 @@ export async function loadMonthTopUp(
   { find, now }: Pick<Reader, 'find' | 'now'>,
   userId: string,
 ): Promise<number> {
-  const { start, end } = monthPeriod(koreanMonth(now));
+  const { start, end } = monthAround(now);
   const [row] = await find(monthTotals, `${userId} ${start.toISOString()} ${end.toISOString()}`);
   return row!.total;
 }
