@@ -107,7 +107,7 @@ export function Page(): ReactElement {
             <ShopsPanel phone={phone} />
             <ClockPanel />
             <BankPanel />
-            <MallPanel />
+            <MallPanel phone={phone} />
           </div>
         </div>
       </main>

@@ -8,6 +8,7 @@ import type { Sandbox } from './sandbox';
 export type StartExtension = (setting: {
   clock: MovableClock;
   data: DataDirectory;
+  phoneHost?: string;
 }) => Promise<Extension>;
 
 export interface Extension {

@@ -87,7 +87,9 @@ async function assemble(options: SandboxOptions, defer: Defer): Promise<Omit<San
 
   const standIns = await startStandIns({ dataDir: data.path, key, clock, onSms: options.onSms });
   defer(standIns.close);
-  const extensions = await Promise.all(EXTENSIONS.map((start) => start({ clock, data })));
+  const extensions = await Promise.all(
+    EXTENSIONS.map((start) => start({ clock, data, phoneHost: options.phoneHost })),
+  );
   for (const extension of extensions) defer(extension.close);
 
   const config: Config = {

@@ -27,11 +27,6 @@ export function readCardNumber(typed: string): string | null {
   return digits.endsWith(cardCheckDigit(digits.slice(0, -1))) ? digits : null;
 }
 
-/** In fours, as on the card. */
-export function formatCardNumber(digits: string): string {
-  return digits.replace(/\d{4}(?=\d)/g, '$& ');
-}
-
 export function checkCardLimit(cardCount: number): Refusal | null {
   return cardCount < MAX_CARDS ? null : { code: 'CARD_LIMIT', details: { limit: MAX_CARDS } };
 }

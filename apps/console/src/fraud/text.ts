@@ -36,7 +36,7 @@ export const ko = {
     giftFromNewDevice: '선물은 전달되지 않고, 금액은 사용자의 잔액으로 돌아가요.',
   },
   overdue:
-    '30분 안에 검토하지 않아 결제는 거절됐고 금액은 돌아갔어요. 승인해도 결제되지 않아요. 사용자의 이용 제한만 정해 주세요.',
+    '결제는 이미 거절됐고 금액은 돌아갔어요. 카드 결제는 바로, 그 밖의 결제는 30분 안에 검토하지 않으면 거절돼요. 승인해도 결제되지 않아요. 사용자의 이용 제한만 정해 주세요.',
   release: '승인',
   reject: '거절',
   releaseTitle: '{{amount, won}} 거래를 승인할까요?',
@@ -116,7 +116,7 @@ export const en: SameKeys<typeof ko> = {
     giftFromNewDevice: "The gift is not delivered, and the money returns to the user's balance.",
   },
   overdue:
-    'Nobody reviewed this payment within 30 minutes, so it was declined and the money went back. Releasing will not pay it. Only the hold on the user is left to decide.',
+    'This payment was declined and the money went back: a card payment is declined at once, any other after 30 minutes without a review. Releasing will not pay it. Only the hold on the user is left to decide.',
   release: 'Release',
   reject: 'Reject',
   releaseTitle: 'Release {{amount, won}}?',

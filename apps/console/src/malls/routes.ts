@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../shell/page';
+import { MallsPage } from './MallsPage';
 
-export const pages: ConsolePage[] = [];
+export const pages: ConsolePage[] = [{ path: 'malls', component: MallsPage, menu: 'malls.title' }];

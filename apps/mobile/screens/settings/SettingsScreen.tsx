@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { Avatar, Card, ListRow, Screen, Section, Text } from '@/components';
 import { MerchantSettingsRow } from '@/screens/merchant/MerchantSettingsRow';
+import { PromoPushRow } from '@/screens/notifications/PromoPushRow';
 import { space } from '@/theme';
 import { LanguageRow } from './LanguageRow';
 import { SignOutRow } from './SignOutRow';
@@ -73,6 +74,7 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.permissions.title')}
             onPress={() => navigate('Permissions')}
           />
+          <PromoPushRow />
           <LanguageRow />
         </Card>
       </Section>

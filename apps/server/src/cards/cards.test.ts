@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_CARDS, formatCardNumber } from '@voucher/core';
+import { DAY_MS, MAX_CARDS } from '@voucher/core';
 import { cardNetwork, newCardNumber } from '@voucher/sandbox/card-terminal/network';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
@@ -15,7 +15,7 @@ const cardsOf = async (user) => (await user.call('GET /cards')).items;
 test('a card is added however its number is written, switched and deleted', async () => {
   const user = await world.signUp();
   const number = newCardNumber();
-  const { body: card } = await add(user, ` ${formatCardNumber(number).replace(' ', '-')} `);
+  const { body: card } = await add(user, ` ${number.replace(/\d{4}/g, '$& ').replace(' ', '-')}`);
   expect(card).toEqual({
     id: expect.any(String),
     userId: user.id,

@@ -171,14 +171,14 @@ test('a suspended mall is hidden and takes nothing, but can still ask for result
 
 test('the operator moves a mall, replaces its key and removes it, all on record', async () => {
   const [user, managed] = [await shopper(), await openMall()];
-  const { id, name, category, merchantCode, at } = managed;
+  const { id, name, merchantCode, at } = managed;
   const order = await managed.order(1000);
   const again = await operator.send('POST /operator/malls', { body: { merchantCode, mallUrl } });
   expect(again.problem.code).toBe('MALL_EXISTS');
 
   const body = { mallUrl: ' HTTPS://New.example/shop ' };
   await operator.call('PATCH /operator/malls/:id', { ...at, body });
-  const moved = { id, name, category, description: '', mallUrl: 'https://new.example/shop' };
+  const moved = { id, name, description: '', mallUrl: 'https://new.example/shop' };
   expect(await listed(user, managed)).toEqual(moved);
 
   const { key } = await operator.call('POST /operator/malls/:id/key', at);

@@ -59,15 +59,16 @@ export async function addMall(
       logActionIn(books, { operatorId, action: 'saveMall', subjectId: id, details });
     },
   });
-  return { id, key };
+  return { id, name, key };
 }
 
+/** Gives the mall's name. */
 function changeMall(
   { runner }: Context,
   { operatorId, id }: Target,
   { action, ...details }: { action: OperatorAction; note?: string },
   change: (books: Books) => void,
-): Promise<void> {
+): Promise<string> {
   return runner.run({
     lane: 'malls',
     names: [merchantLock(id)],
@@ -77,13 +78,14 @@ function changeMall(
       change(books);
       const deed = { operatorId, action, subjectId: id };
       logActionIn(books, { ...deed, details: { merchant: name, ...details } });
+      return name;
     },
   });
 }
 
-export function moveMall(context: Context, target: Target, mallUrl: string): Promise<void> {
+export async function moveMall(context: Context, target: Target, mallUrl: string): Promise<void> {
   ensureSecure(context, mallUrl);
-  return changeMall(context, target, { action: 'saveMall', note: mallUrl }, (books) =>
+  await changeMall(context, target, { action: 'saveMall', note: mallUrl }, (books) =>
     setAddress(books, target.id, mallUrl),
   );
 }
@@ -91,16 +93,16 @@ export function moveMall(context: Context, target: Target, mallUrl: string): Pro
 export async function replaceMallKey(context: Context, target: Target): Promise<IssuedKey> {
   const { id } = target;
   const { key, keyFingerprint } = newKey(context);
-  await changeMall(context, target, { action: 'replaceMallKey' }, (books) =>
+  const name = await changeMall(context, target, { action: 'replaceMallKey' }, (books) =>
     books.write((db) =>
       db.update(malls).set({ keyFingerprint, keyIssuedAt: books.now }).where(eq(malls.id, id)),
     ),
   );
-  return { id, key };
+  return { id, name, key };
 }
 
-export function removeMall(context: Context, target: Target): Promise<void> {
-  return changeMall(context, target, { action: 'removeMall' }, (books) => {
+export async function removeMall(context: Context, target: Target): Promise<void> {
+  await changeMall(context, target, { action: 'removeMall' }, (books) => {
     books.write((db) => db.delete(malls).where(eq(malls.id, target.id)));
     setAddress(books, target.id, null);
   });

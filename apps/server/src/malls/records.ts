@@ -14,7 +14,7 @@ export async function listMalls(
   cursor?: string,
 ): Promise<Page<ManagedMall>> {
   const { id, createdAt, keyIssuedAt } = malls;
-  const { name, category, description, merchantCode, status } = merchants;
+  const { name, description, merchantCode, status } = merchants;
   const mallUrl = sql<string>`${merchants.mallUrl}`;
   const rows = await db
     .select({
@@ -22,7 +22,6 @@ export async function listMalls(
       createdAt,
       keyIssuedAt,
       name,
-      category,
       description,
       merchantCode,
       status,

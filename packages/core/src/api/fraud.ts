@@ -25,7 +25,7 @@ const hold = z.object({
     amount: z.int(),
     counterparty: z.string().describe("The shop's name, the account's mask or the recipient"),
     status: activity.shape.items.element.shape.status.describe(
-      "The record's status now. A payment that waited 30 minutes is Declined.",
+      "The record's status now. A card payment, or one that waited 30 minutes, is Declined.",
     ),
   }),
   review: z

@@ -18,7 +18,7 @@ const mallUrl = text(500)
   .refine((url) => !/^[^/]*\/\/[^/]*@/.test(url), 'An address cannot hold a user name');
 
 const mall = merchant
-  .pick({ id: true, name: true, category: true, description: true })
+  .pick({ id: true, name: true, description: true })
   .extend({ mallUrl: z.string() });
 export type Mall = z.infer<typeof mall>;
 
@@ -29,7 +29,11 @@ const managedMall = mall.extend({
 });
 export type ManagedMall = z.infer<typeof managedMall>;
 
-const issuedKey = z.object({ id, key: z.string().describe('Shown this once, and not stored') });
+const issuedKey = z.object({
+  id,
+  name: z.string(),
+  key: z.string().describe('Shown this once, and not stored'),
+});
 export type IssuedKey = z.infer<typeof issuedKey>;
 
 const paymentRequest = z.object({
