@@ -19,6 +19,7 @@ import {
 } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useMoneyAction } from '@/hooks/useMoneyAction';
+import { useResetLimit } from '@/hooks/useResetLimit';
 import { errorText } from '@/locales/errorText';
 import { MoneyButton } from '@/screens/confirmation/MoneyButton';
 import { PaymentResult } from '@/screens/pay/PaymentResult';
@@ -59,6 +60,7 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>): 
   const payment = useMoneyAction('POST /malls/:mallId/payment-requests/:id/pay', 'PaymentDetail');
   const checkout = useQuery({ ...checkoutQuery(params), enabled: !payment.record });
   const { data: wallet } = useQuery(walletQuery);
+  const resetLimit = useResetLimit(checkout.data?.amount ?? 0, 0);
   if (payment.record) return <PaymentResult payment={payment.record} onDone={navigation.goBack} />;
 
   const title = t('pay.price.title');
@@ -105,7 +107,9 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>): 
             <MoneyButton
               action={payment}
               label={t('pay.price.pay', { amount: order.amount })}
-              disabledReason={wallet?.fdsHold ? errorText(t, { code: 'UNDER_REVIEW' }) : null}
+              disabledReason={
+                wallet?.fdsHold ? errorText(t, { code: 'UNDER_REVIEW' }) : resetLimit.error
+              }
               onPress={() => pay(order)}
             />
           )
