@@ -67,8 +67,16 @@ export function MallsPage(): ReactNode {
                 </>
               ),
             },
-            { header: t('malls.address'), kind: 'prose', cell: (mall) => mall.mallUrl },
-            { header: t('malls.keyIssuedAt'), cell: (mall) => format.dateTime(mall.keyIssuedAt) },
+            {
+              header: t('malls.address'),
+              kind: 'prose',
+              cell: ({ mallUrl, keyIssuedAt }) => (
+                <>
+                  {mallUrl}
+                  <small>{`${t('malls.keyIssuedAt')}: ${format.dateTime(keyIssuedAt)}`}</small>
+                </>
+              ),
+            },
             {
               header: t('common.actions'),
               cell: (mall) => <MallActions mall={mall} onKey={setIssued} />,
