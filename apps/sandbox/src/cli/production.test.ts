@@ -125,6 +125,7 @@ test('it rides out a database restart, and finishes the top-up that was at the b
   await expect
     .poll(async () => (await user.send('POST /top-ups', { body })).body?.status, PATIENTLY)
     .toBe('Completed');
+  expect(await client.call('GET /health')).toEqual({ ok: true });
   expect((await user.wallet()).balance).toBe(50_000);
   expect(await client.bankBalance(await user.account())).toBe(4_955_000);
 });
