@@ -8,8 +8,6 @@ import {
 import { afterAll, afterEach, expect } from 'vitest';
 
 export * from '@voucher/sandbox/client/index';
-export { newBizRegNo, type Shop } from '@voucher/sandbox/shops';
-export { START_TIME, type World };
 
 /**
  * Gives a test file a server on a database of its own, with the clock stopped at `START_TIME`.
