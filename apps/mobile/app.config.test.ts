@@ -48,6 +48,14 @@ test('iOS asks only for what the app uses, with reasons in Korean and English', 
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
+test('a phone in dark mode leaves the app light', () => {
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+  expect(android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+    _: 'light',
+  });
+});
+
 test('both platforms open marketvoucher:// links', () => {
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('marketvoucher');
   const links = manifest.application[0].activity[0]['intent-filter'].flatMap(

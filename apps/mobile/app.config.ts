@@ -46,7 +46,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icons/icon.png',
   locales,
-  ios: { bundleIdentifier: APP_ID, infoPlist: { ...REASONS.ko } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { ...REASONS.ko, CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,

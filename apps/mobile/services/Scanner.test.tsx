@@ -35,6 +35,13 @@ test('after a pause, the code that caused it is not reported again, but a new on
   expect(onScan.mock.calls).toEqual([['first'], ['second']]);
 });
 
+test("the whole code is reported, not Android's form for display", () => {
+  const onScan = jest.fn();
+  render(<Scanner onScan={onScan} />);
+  fireEvent(screen.UNSAFE_getByType('CameraView'), 'barcodeScanned', { data: 'a', raw: 'a:b' });
+  expect(onScan.mock.calls).toEqual([['a:b']]);
+});
+
 test('the camera is released while another screen is in front', () => {
   mockFocused = false;
   render(<Scanner onScan={jest.fn()} />);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type BarcodeScanningResult } from 'expo-camera';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import './qrDecoder';
 
@@ -19,8 +19,10 @@ interface ScannerProps {
 
 /** Fills its parent. Mount it only once the camera permission is granted. */
 export function Scanner(props: ScannerProps): ReactElement | null {
+  // A camera is slow to start, so the screen around it is drawn first.
+  const isDue = useDeferredValue(true, false);
   // A camera left mounted under another screen can stop scanning.
-  return useIsFocused() ? <RunningCamera {...props} /> : null;
+  return useIsFocused() && isDue ? <RunningCamera {...props} /> : null;
 }
 
 function RunningCamera({ onScan, onError, paused, torch }: ScannerProps): ReactElement {
@@ -31,7 +33,9 @@ function RunningCamera({ onScan, onError, paused, torch }: ScannerProps): ReactE
     listener.current = paused ? undefined : onScan;
   });
 
-  function seen({ data }: BarcodeScanningResult): void {
+  function seen(result: BarcodeScanningResult): void {
+    // Android's `data` is a form for display, which may leave out part of the code.
+    const data = result.raw || result.data;
     const now = Date.now();
     const isNew = now - (lastSeenAt.current.get(data) ?? -Infinity) > OUT_OF_VIEW_MS;
     if (isNew && !listener.current) return;

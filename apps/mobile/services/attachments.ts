@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { asAttachment, type Attachment, type PickedFile } from './pickedFile';
 
 export type { Attachment };
@@ -21,7 +22,11 @@ async function pickFile(
   const launch =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const photo = (await launch(PHOTO)).assets?.[0];
-  return photo && { ...photo, name: photo.fileName ?? 'photo.jpg' };
+  if (!photo) return undefined;
+  // Android saves all but a PNG as JPEG, and still reports the original's type, such as HEIC.
+  const isRecoded = Platform.OS === 'android' && photo.mimeType !== 'image/png';
+  const mimeType = isRecoded ? 'image/jpeg' : photo.mimeType;
+  return { ...photo, mimeType, name: photo.fileName ?? 'photo.jpg' };
 }
 
 export const attachments = {

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
-import { launchCameraAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { getCurrentPositionAsync } from 'expo-location';
+import { Platform } from 'react-native';
 import { phone } from '@/testing/phone';
 import { attachments } from './attachments';
 import { contacts } from './contacts';
@@ -31,6 +32,18 @@ test('a photo without a name becomes a form part, with its size on disk', async 
   });
   jest.mocked(launchCameraAsync).mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await attachments.pick('camera')).toBeNull();
+});
+
+test.each([
+  ['image/png', 'image/png'],
+  ['image/heic', Platform.select({ android: 'image/jpeg', ios: 'image/heic' })],
+  ['image/webp', Platform.select({ android: 'image/jpeg', ios: 'image/webp' })],
+])('a gallery photo reported as %s has the type of the saved file, %s', async (mimeType, type) => {
+  jest.mocked(File).mockImplementation(() => ({ size: 400_000 }));
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/1', mimeType }] });
+  expect(await attachments.pick('gallery')).toMatchObject({ type, part: { type } });
 });
 
 test('there is no position when location is switched off, or no fix ever comes', async () => {
