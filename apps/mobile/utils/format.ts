@@ -1,4 +1,4 @@
-import { KOREA, formatWon, type Language } from '@voucher/core';
+import { KOREA_OFFSET, formatWon, type Language } from '@voucher/core';
 import { formatInTimeZone } from 'date-fns-tz';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -28,7 +28,7 @@ export type Formats = Record<DateStyle, (instant: Instant) => string> & {
 function formatsFor(language: Language): Formats {
   const locale = language === 'ko' ? ko : enUS;
   const dates = (style: DateStyle) => (instant: Instant) =>
-    formatInTimeZone(new Date(instant), KOREA, PATTERNS[style][language], { locale });
+    formatInTimeZone(new Date(instant), KOREA_OFFSET, PATTERNS[style][language], { locale });
   return {
     time: dates('time'),
     day: dates('day'),

@@ -1,6 +1,8 @@
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 export const KOREA = 'Asia/Seoul';
+/** Given a zone's name, date-fns-tz asks `Intl` each time, which is slow and uneven on phones. */
+export const KOREA_OFFSET = '+09:00';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -20,16 +22,16 @@ export function later(instant: Date, durationMs: number): Date {
 
 /** YYYY-MM-DD */
 export function koreanDay(instant: Date): string {
-  return formatInTimeZone(instant, KOREA, 'yyyy-MM-dd');
+  return formatInTimeZone(instant, KOREA_OFFSET, 'yyyy-MM-dd');
 }
 
 /** YYYY-MM */
 export function koreanMonth(instant: Date): string {
-  return formatInTimeZone(instant, KOREA, 'yyyy-MM');
+  return formatInTimeZone(instant, KOREA_OFFSET, 'yyyy-MM');
 }
 
 export function dayPeriod(day: string): Period {
-  const start = fromZonedTime(`${day}T00:00:00`, KOREA);
+  const start = fromZonedTime(`${day}T00:00:00`, KOREA_OFFSET);
   // Korea has no summer time, so every day is 24 hours long.
   return { start, end: later(start, DAY_MS) };
 }
