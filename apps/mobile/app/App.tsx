@@ -3,12 +3,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { ToastHost } from '@/components';
+import { i18n } from '@/locales';
 import { colors, column } from '@/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { linking } from './linking';
@@ -45,10 +46,12 @@ export function App(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="dark" />
           <View role="main" style={column}>
-            <CrashBoundary>
-              <LaunchedApp />
-            </CrashBoundary>
-            <ToastHost />
+            <I18nextProvider i18n={i18n}>
+              <CrashBoundary>
+                <LaunchedApp />
+              </CrashBoundary>
+              <ToastHost />
+            </I18nextProvider>
           </View>
         </QueryClientProvider>
       </SafeAreaProvider>
