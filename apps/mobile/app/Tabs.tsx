@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { HeaderFirst } from '@/components/HeaderFirst';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
@@ -8,10 +9,12 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { moneyLayout } from './moneyLayout';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useWarmUp } from './useWarmUp';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
+  useWarmUp();
   return (
     <Tab.Navigator
       initialRouteName="Home"
@@ -19,7 +22,11 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen
+        name="History"
+        component={HistoryScreen}
+        layout={({ children }) => <HeaderFirst>{children}</HeaderFirst>}
+      />
       <Tab.Screen name="PayQr" component={PayQrScreen} layout={moneyLayout} />
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Nearby" component={NearbyScreen} />

@@ -3,19 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHardwareKeys, type KeyHandlers } from '@/hooks/useHardwareKeys';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { haptics } from '@/services/haptics';
-import { colors, radius, sizes, space } from '@/theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-interface Key {
-  label: string;
-  /** Shown in place of the label. */
-  icon?: IconName;
-  onPress: () => void;
-  onLongPress?: () => void;
-}
+import { radius, sizes, space } from '@/theme';
+import { KeypadKey, type Key } from './KeypadKey';
 
 interface KeypadProps extends KeyHandlers {
   /** Runs on a long press of the erase key. */
@@ -59,23 +48,7 @@ export function Keypad({
         <View key={rowIndex} style={[styles.row, round && styles.roundRow]}>
           {row.map((key, index) =>
             key ? (
-              <Touchable
-                key={index}
-                aria-label={key.label}
-                disabled={disabled}
-                onLongPress={key.onLongPress}
-                onPress={() => {
-                  haptics.tap();
-                  key.onPress();
-                }}
-                style={[styles.key, shape, round && !key.icon && styles.well]}
-              >
-                {key.icon ? (
-                  <Icon name={key.icon} size={26} color="secondary" />
-                ) : (
-                  <Text variant="heading">{key.label}</Text>
-                )}
-              </Touchable>
+              <KeypadKey key={index} {...key} shape={shape} round={round} disabled={disabled} />
             ) : (
               <View key={index} style={shape} />
             ),
@@ -91,9 +64,7 @@ const styles = StyleSheet.create({
   off: { opacity: 0.4 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   roundRow: { gap: space.xl, marginBottom: space.xs },
-  key: { alignItems: 'center', justifyContent: 'center' },
   wide: { flex: 1, minHeight: 52, borderRadius: radius.row },
   round: { width: sizes.key, minHeight: sizes.key, borderRadius: radius.round },
   low: { minHeight: sizes.touch },
-  well: { backgroundColor: colors.well, borderColor: colors.border, borderWidth: 1 },
 });

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, space } from '@/theme';
 import { Footer } from './Footer';
+import { AfterHeader } from './HeaderFirst';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -92,10 +93,12 @@ export function Screen({
               )
             }
           >
-            {children}
+            <AfterHeader>{children}</AfterHeader>
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            <AfterHeader>{children}</AfterHeader>
+          </View>
         )}
         {footer ? <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer> : null}
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -37,6 +37,8 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.xs;
   const [roomHeight, setRoomHeight] = useState<number>();
+  // The scrim answers the tap at once. The sheet starts below the screen, so it can come second.
+  const isSheetDue = useDeferredValue(true, false);
   const dismiss = (): void => onClose?.();
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -55,46 +57,48 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
             style={styles.room}
             onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
           >
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              // Unclipped, or a browser scrolls the sheet's room when focus enters it mid-slide.
-              detached
-              animationConfigs={SLIDE}
-              backgroundComponent={null}
-              handleComponent={Handle}
-              enableDynamicSizing={!tall}
-              snapPoints={tall ? TALL : undefined}
-              enableContentPanningGesture={false}
-              enableOverDrag={false}
-              enablePanDownToClose={onClose !== undefined}
-              onClose={onClose}
-              topInset={topInset}
-              // When its room shrinks, the library will not move a sheet to the very top of it.
-              maxDynamicContentSize={roomHeight && roomHeight - topInset - space.xs}
-              style={styles.sheet}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: insets.bottom + space.edge }]}>
-                  {!hideTitle && (
-                    <Text variant="heading" heading={2} style={styles.title}>
-                      {title}
-                    </Text>
-                  )}
-                  {children}
-                  {onClose && (
-                    <IconButton
-                      icon="close"
-                      color="secondary"
-                      label={t('common.close')}
-                      onPress={onClose}
-                      style={styles.close}
-                    />
-                  )}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
+            {isSheetDue && (
+              <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                // Unclipped, or a browser scrolls the sheet's room when focus enters it mid-slide.
+                detached
+                animationConfigs={SLIDE}
+                backgroundComponent={null}
+                handleComponent={Handle}
+                enableDynamicSizing={!tall}
+                snapPoints={tall ? TALL : undefined}
+                enableContentPanningGesture={false}
+                enableOverDrag={false}
+                enablePanDownToClose={onClose !== undefined}
+                onClose={onClose}
+                topInset={topInset}
+                // When its room shrinks, the library will not move a sheet to the very top of it.
+                maxDynamicContentSize={roomHeight && roomHeight - topInset - space.xs}
+                style={styles.sheet}
+              >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View style={[styles.content, { paddingBottom: insets.bottom + space.edge }]}>
+                    {!hideTitle && (
+                      <Text variant="heading" heading={2} style={styles.title}>
+                        {title}
+                      </Text>
+                    )}
+                    {children}
+                    {onClose && (
+                      <IconButton
+                        icon="close"
+                        color="secondary"
+                        label={t('common.close')}
+                        onPress={onClose}
+                        style={styles.close}
+                      />
+                    )}
+                  </View>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            )}
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
