@@ -78,30 +78,32 @@ export function Screen({
         </View>
         <View style={styles.right}>{headerRight}</View>
       </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            // A keyboard must be able to scroll a page that holds no control.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_, height) => setPageHeight(height)}
-            contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl {...pull} tintColor={colors.brand} colors={[colors.brand]} />
-              )
-            }
-          >
-            <AfterHeader>{children}</AfterHeader>
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>
-            <AfterHeader>{children}</AfterHeader>
-          </View>
-        )}
-        {footer ? <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer> : null}
-      </KeyboardAvoidingView>
+      <AfterHeader>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              // A keyboard must be able to scroll a page that holds no control.
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setPageHeight(height)}
+              contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
+              refreshControl={
+                onRefresh && (
+                  <RefreshControl {...pull} tintColor={colors.brand} colors={[colors.brand]} />
+                )
+              }
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? (
+            <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer>
+          ) : null}
+        </KeyboardAvoidingView>
+      </AfterHeader>
     </View>
   );
 }
