@@ -17,7 +17,7 @@ test('a newcomer pays a demo shop without leaving the sandbox page', async ({ pa
 
   await page.getByRole('button', { name: '할매빈대떡' }).click();
   await page.getByRole('button', { name: 'Pay in the app' }).click();
-  await expect(app.getByText('데모시장길 3')).toBeVisible();
+  await expect(app.getByRole('heading', { name: '할매빈대떡' })).toBeVisible();
   await tap('8800');
   await app.getByRole('button', { name: 'Pay ₩8,800' }).click();
   await expect(app.getByRole('dialog')).toBeVisible();
