@@ -127,7 +127,7 @@ test.describe('on a small phone', () => {
     const recipient = { name: 'Mum', phone: newPhone() };
     await user.topUp(50_000);
     await page.goto(`/gifts/${(await user.gift(recipient, 20_000, 'Stay well')).id}`);
-    await expect(page.getByText('Not claimed yet')).toBeVisible();
+    await expect(page.getByText('Unclaimed')).toBeVisible();
     await inspect(page, 'detail');
     await button(page, 'Take the gift back').click();
     await enterPassword(page, user.password);

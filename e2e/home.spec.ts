@@ -45,6 +45,7 @@ test('Home offers Retry when the wallet does not load, and says when it is under
   await page.route('**/api/wallet', (route) => route.fulfill({ status: 502 }));
   await page.goto('/');
   await expect(page.getByText('서버에 문제가 생겼어요')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '최근 내역' })).toBeHidden();
   await screenshot(page, 'home-error');
 
   await expect(user.topUp(400_000)).rejects.toMatchObject({ code: 'UNDER_REVIEW' });

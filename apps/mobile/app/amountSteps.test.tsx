@@ -43,7 +43,7 @@ test('after a password reset, paying and gifting say what is left of the limit',
   const user = await launchSignedIn({ topUp: 100_000 });
   await resetPassword(user);
   open('PayAmount', { merchantCode });
-  await screen.findByText(/password was reset, you can spend ₩50,000 more/);
+  await screen.findByText(/You can spend ₩50,000 more until .* password was reset/);
   await enterAmount(50_001);
   expect(screen.getByRole('button', { name: 'Pay ₩50,001' })).toBeDisabled();
   await press('Delete last digit');
@@ -52,9 +52,18 @@ test('after a password reset, paying and gifting say what is left of the limit',
   await press('Done');
 
   open('Gift', { name: 'Park Sunja', phone: '01023456789' });
-  await screen.findByText(/you can spend ₩45,000 more/);
+  await screen.findByText(/You can spend ₩45,000 more/);
   await enterAmount(45_001);
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+
+  // Another phone may use the rest meanwhile, and asking again would not mend that.
+  await fake.interfere({ route: 'POST /gifts', mode: 'refuse', code: 'RESET_LIMIT' });
+  await press('Delete last digit');
+  await press('Next');
+  await press('Send ₩4,500 to Park Sunja');
+  await enterPassword(user.password);
+  await screen.findByText('This did not go through');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('with the monthly limit used up, Top-up says so and leads Home', async () => {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radius, space } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,14 +27,12 @@ export function Pills<Value>({
   tabs,
   soft,
 }: PillsProps<Value>): ReactElement {
-  // With very large text, most of one line would be out of sight.
-  const isOneLine = !useIsNarrowScreen() && scroll;
   const chosenInk = soft ? 'deep' : 'onBrand';
   const group = (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, isOneLine ? styles.line : styles.wrapped]}
+      style={[styles.group, scroll ? styles.line : styles.wrapped]}
     >
       {options.map((option) => {
         const isChosen = option.value === value;
@@ -65,7 +62,7 @@ export function Pills<Value>({
     </View>
   );
 
-  return isOneLine ? (
+  return scroll ? (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}

@@ -11,6 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, space } from '@/theme';
 import { Footer } from './Footer';
@@ -49,6 +50,7 @@ export function Screen({
   const pull = usePullToRefresh(onRefresh);
   const [viewHeight, setViewHeight] = useState(0);
   const [pageHeight, setPageHeight] = useState(0);
+  const isNarrow = useIsNarrowScreen();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { key } = useRoute();
   // `canGoBack` is still false while a screen that a link opened is first drawn.
@@ -68,7 +70,7 @@ export function Screen({
             style={styles.back}
           />
         )}
-        <View style={styles.title}>
+        <View style={[styles.title, isNarrow && styles.wideTitle]}>
           {header ??
             (title ? (
               <Text variant={goBack ? 'title' : 'heading'} heading={1}>
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  wideTitle: { flexBasis: '55%' },
   right: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   back: { marginLeft: -space.lg },
   content: {

@@ -32,7 +32,7 @@ export const common: Translation<typeof korean> = {
   amount: {
     add: 'Add {{amount, won}}',
     afterReset:
-      'As your password was reset, you can spend {{remaining, won}} more until {{until, dayTime}}.',
+      'You can spend {{remaining, won}} more until {{until, dayTime}}, as your password was reset.',
     erase: 'Delete last digit',
   },
   amountChanged: { title: 'The amount has changed', review: 'See the new amount' },

@@ -17,6 +17,7 @@ export const gifts: Translation<typeof korean> = {
     noName: "Enter the recipient's name.",
     longName: 'A name can have up to {{max}} characters.',
     phone: "Recipient's mobile number",
+    noPhone: "Enter the recipient's mobile number in digits.",
     phoneHint: "They don't need to have the app yet.",
     change: 'Change the recipient',
   },
@@ -58,7 +59,7 @@ export const gifts: Translation<typeof korean> = {
   },
   status: {
     Held: 'Under review',
-    Sent: 'Not claimed yet',
+    Sent: 'Unclaimed',
     Claimed: 'Claimed',
     Expired: 'Expired',
     Returned: 'Returned',

@@ -25,7 +25,7 @@ export const history: Translation<typeof korean> = {
     Cancelled: 'Cancelled',
     Refunded: 'Rest refunded',
     Declined: 'Declined',
-    Sent: 'Not claimed yet',
+    Sent: 'Unclaimed',
     Expired: 'Expired',
     Returned: 'Returned',
     Sending: 'On its way',

@@ -25,7 +25,8 @@ export const common = {
   tabs: { History: '내역', PayQr: 'QR 결제', Home: '홈', Nearby: '주변', Settings: '설정' },
   amount: {
     add: '{{amount, won}} 더하기',
-    afterReset: '비밀번호를 재설정해서 {{until, dayTime}}까지는 {{remaining, won}}만 쓸 수 있어요.',
+    afterReset:
+      '{{remaining, won}}까지만 쓸 수 있어요. 비밀번호 재설정으로 {{until, dayTime}}까지 제한돼요.',
     erase: '한 글자 지우기',
   },
   amountChanged: { title: '금액이 바뀌었어요', review: '바뀐 금액 확인하기' },

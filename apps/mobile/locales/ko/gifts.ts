@@ -17,6 +17,7 @@ export const gifts = {
     noName: '받는 분 이름을 입력해 주세요.',
     longName: '이름은 {{max}}자까지 적을 수 있어요.',
     phone: '받는 분 휴대폰 번호',
+    noPhone: '받는 분 휴대폰 번호를 숫자로 입력해 주세요.',
     phoneHint: '앱이 없는 분께도 보낼 수 있어요.',
     change: '받는 분 바꾸기',
   },

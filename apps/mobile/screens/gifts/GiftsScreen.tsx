@@ -82,25 +82,31 @@ function GiftRow({ gift, onPress }: { gift: Gift; onPress: () => void }): ReactE
       subtitle={note ?? undefined}
       chevron={false}
       value={
-        <View style={styles.value}>
-          <Text variant="label" color={status === 'Returned' ? 'faint' : 'text'}>
-            {format.won(gift.amount)}
-          </Text>
-          {direction === 'sent' ? (
-            <StatusBadge label={t(`gifts.status.${status}`)} tone={STATUS_TONES[status]} />
-          ) : (
-            <StatusBadge
-              label={unspent ? t('gifts.list.left', { amount: unspent }) : t('gifts.list.spent')}
-              tone={unspent ? 'info' : 'neutral'}
-            />
-          )}
-        </View>
+        <Text
+          variant="label"
+          color={status === 'Returned' ? 'faint' : 'text'}
+          style={styles.amount}
+        >
+          {format.won(gift.amount)}
+        </Text>
       }
       onPress={onPress}
-    />
+    >
+      <View style={styles.badge}>
+        {direction === 'sent' ? (
+          <StatusBadge label={t(`gifts.status.${status}`)} tone={STATUS_TONES[status]} />
+        ) : (
+          <StatusBadge
+            label={unspent ? t('gifts.list.left', { amount: unspent }) : t('gifts.list.spent')}
+            tone={unspent ? 'info' : 'neutral'}
+          />
+        )}
+      </View>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end', gap: space.xs },
+  amount: { marginLeft: 'auto' },
+  badge: { marginTop: space.xs, maxWidth: '100%' },
 });

@@ -29,7 +29,12 @@ export function readRecipient(
   if (problem !== undefined)
     return {
       recipient: null,
-      errors: { name, phone: t(`signIn.phone.problems.${problem}`) },
+      errors: {
+        name,
+        phone: t(
+          problem === 'notANumber' ? 'gifts.recipient.noPhone' : `signIn.phone.problems.${problem}`,
+        ),
+      },
     };
 
   const refusal = checkGiftRecipient(ownPhone, phone);

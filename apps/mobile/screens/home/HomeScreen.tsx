@@ -66,7 +66,8 @@ export function HomeScreen(): ReactElement {
       <ReceivedGiftCards />
       <PermissionBanner />
       <RecentRecipients />
-      <RecentActivity />
+      {/* When the wallet cannot load, one message and one Retry are enough. */}
+      {(wallet.data || wallet.isLoading) && <RecentActivity />}
     </Screen>
   );
 }
