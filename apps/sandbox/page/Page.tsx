@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@voucher/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useLive } from './api';
 import { LanguageContext } from './language';
 import { BankPanel } from './panels/BankPanel';
@@ -56,6 +56,12 @@ export function Page(): ReactElement {
     document.documentElement.lang = language;
   }, [language]);
 
+  // On a narrow page, the panel that restarts the app is far below it.
+  const frame = useRef<HTMLIFrameElement>(null);
+  useEffect(() => {
+    if (phone.launch > 0) frame.current?.scrollIntoView({ block: 'nearest' });
+  }, [phone.launch]);
+
   const links = { '/': text.openApp, '/console/': text.console, '/api/docs': text.docs };
   return (
     <LanguageContext value={language}>
@@ -84,7 +90,7 @@ export function Page(): ReactElement {
       </header>
       <main>
         <div className="phone">
-          <iframe key={phone.launch} src={phone.path} title={text.app} />
+          <iframe key={phone.launch} ref={frame} src={phone.path} title={text.app} />
         </div>
         <div className="desk">
           {isStopped && (

@@ -328,3 +328,19 @@ main {
     margin: auto;
   }
 }
+/* On a phone, a drawn phone would leave the app too narrow. */
+@media (max-width: 440px) {
+  .top {
+    padding-inline: 12px;
+  }
+  .phone {
+    width: auto;
+    margin: -12px -12px 0;
+    padding: 0;
+    border-bottom: 1px solid var(--border);
+    border-radius: 0;
+  }
+  .phone iframe {
+    border-radius: 0;
+  }
+}

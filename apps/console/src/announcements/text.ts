@@ -22,7 +22,7 @@ export const ko = {
 
 export const en: SameKeys<typeof ko> = {
   title: 'Announcements',
-  hint: "Sent to every user's inbox and phone. A promotion is pushed only to those who turned promotions on.",
+  hint: 'Sent to every inbox and phone. A promotion is pushed only to those who agreed.',
   write: 'Write an announcement',
   warning: 'This goes to every user at once. It cannot be edited or taken back.',
   send: 'Send to everyone',

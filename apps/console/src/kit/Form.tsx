@@ -16,12 +16,22 @@ interface Props {
   doneText?: string;
   /** Stands beside the submit button. */
   otherButton?: ReactNode;
+  /** Puts the fields and the button on one line, as for a search. */
+  inline?: boolean;
   children?: ReactNode;
 }
 
 /** Sends its fields, shows any refusal without losing what was typed, and refreshes the page's data. */
 export function Form(props: Props): ReactNode {
-  const { submitLabel, look = 'primary', onSubmit, doneText, otherButton, children } = props;
+  const {
+    submitLabel,
+    look = 'primary',
+    onSubmit,
+    doneText,
+    otherButton,
+    inline,
+    children,
+  } = props;
   const sending = useMutation({
     mutationFn: (data: FormData) => onSubmit((name) => String(data.get(name) ?? ''), data),
   });
@@ -32,7 +42,7 @@ export function Form(props: Props): ReactNode {
   }
 
   return (
-    <form className="stack" onSubmit={submit}>
+    <form className={inline ? 'row inline' : 'stack'} onSubmit={submit}>
       {children}
       <ErrorText error={sending.error} />
       {sending.isSuccess && doneText && <Notice tone="success">{doneText}</Notice>}

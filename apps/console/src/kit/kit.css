@@ -20,8 +20,12 @@
   gap: 8px 12px;
 }
 
-.row:has(> .field) {
+.inline {
   align-items: end;
+}
+
+.inline .field:first-child {
+  flex: 1 1 16rem;
 }
 
 .heading {
@@ -101,6 +105,10 @@
   margin-right: 12px;
 }
 
+.field :focus-visible {
+  outline-offset: -1px;
+}
+
 .checkbox {
   display: flex;
   align-items: center;
@@ -154,7 +162,7 @@
 
 .facts {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(13rem, 1fr));
   gap: 16px;
 }
 

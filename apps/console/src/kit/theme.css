@@ -31,9 +31,10 @@ body {
   color: var(--text);
   font:
     0.9375rem/1.5 Pretendard,
-    system-ui,
     'Apple SD Gothic Neo',
     'Malgun Gothic',
+    'Noto Sans CJK KR',
+    system-ui,
     sans-serif;
   word-break: keep-all;
   overflow-wrap: anywhere;

@@ -16,7 +16,9 @@ export function ApplicationsPage(): ReactNode {
       <Loaded query={pages}>
         {(applications) =>
           applications.length === 0 ? (
-            <p className="empty">{t('merchants.noApplications')}</p>
+            <Card>
+              <p className="empty">{t('merchants.noApplications')}</p>
+            </Card>
           ) : (
             applications.map((merchant) => <Application key={merchant.id} merchant={merchant} />)
           )

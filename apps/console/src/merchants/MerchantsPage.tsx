@@ -3,18 +3,7 @@ import type { Merchant } from '@voucher/core/api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
-import {
-  Badge,
-  Card,
-  Field,
-  Form,
-  Page,
-  PagedTable,
-  Row,
-  Select,
-  type Tone,
-  type Typed,
-} from '../kit';
+import { Badge, Card, Field, Form, Page, PagedTable, Select, type Tone, type Typed } from '../kit';
 import { useFormat } from '../text/format';
 import { RefuseButton, RestoreButton } from './Decisions';
 
@@ -37,18 +26,16 @@ export function MerchantsPage(): ReactNode {
   return (
     <Page title={t('merchants.title')}>
       <Card>
-        <Form submitLabel={t('merchants.find')} onSubmit={find}>
-          <Row>
-            <Field label={t('merchants.search')} name="search" type="search" />
-            <Select label={t('common.status')} name="status">
-              <option value="">{t('merchants.all')}</option>
-              {(Object.keys(TONES) as Status[]).map((status) => (
-                <option key={status} value={status}>
-                  {t(`merchants.status.${status}`)}
-                </option>
-              ))}
-            </Select>
-          </Row>
+        <Form inline submitLabel={t('merchants.find')} onSubmit={find}>
+          <Field label={t('merchants.search')} name="search" type="search" />
+          <Select label={t('common.status')} name="status">
+            <option value="">{t('merchants.all')}</option>
+            {(Object.keys(TONES) as Status[]).map((status) => (
+              <option key={status} value={status}>
+                {t(`merchants.status.${status}`)}
+              </option>
+            ))}
+          </Select>
         </Form>
         <PagedTable
           pages={usePages('GET /operator/merchants', { query })}

@@ -14,6 +14,7 @@ export function UsersPage(): ReactNode {
     <Page title={t('operators.users.title')} hint={t('operators.users.hint')}>
       <Card>
         <Form
+          inline
           submitLabel={t('operators.users.find')}
           onSubmit={async (typed) => setSearch(typed('search').trim())}
         >
@@ -53,7 +54,10 @@ function FoundUsers({
           ),
         },
         { header: t('common.phone'), cell: (user) => format.phone(user.phone) },
-        { header: t('operators.users.birthDate'), cell: (user) => user.birthDate },
+        {
+          header: t('operators.users.birthDate'),
+          cell: ({ birthDate }) => birthDate && format.date(birthDate),
+        },
         { header: t('operators.users.joined'), cell: (user) => format.date(user.createdAt) },
         {
           header: t('operators.users.balance'),

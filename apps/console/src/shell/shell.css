@@ -81,8 +81,29 @@
     grid-template: auto 1fr / minmax(0, 1fr);
   }
 
-  .shell nav {
+  .shell > header {
     flex-flow: row wrap;
+    justify-content: space-between;
+    gap: 4px;
+    padding: 8px 4px;
+  }
+
+  .shell nav {
+    flex-direction: row;
+    order: 1;
+    width: 100%;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+
+  .account {
+    gap: 0;
+    padding: 0;
+    border: 0;
+  }
+
+  .account p {
+    width: auto;
   }
 
   .shell > main {
