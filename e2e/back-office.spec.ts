@@ -100,7 +100,11 @@ test.describe(() => {
     await button('Save').click();
     await expect(page.getByRole('row', { name: formatPhone(user.phone) })).toContainText('홍길동');
 
+    await page.route('**/operator/rates', (route) => route.abort());
     await open('Rates');
+    await expect(page.getByRole('alert')).toHaveText('This could not be loaded from the server.');
+    await page.unroute('**/operator/rates');
+    await page.reload();
     await button('Change rates').click();
     await page.getByLabel('Top-up discount').fill('7.5');
     await button('Save').click();

@@ -62,10 +62,10 @@ test('check 10 an approved applicant gets the mode switch and a store QR, sells 
   await page.getByRole('radio', { name: '서울' }).click();
   await page.getByLabel('시·군·구').fill('중구');
   await page.getByLabel('상세 주소').fill('시장길 1');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, '파일 고르기'),
-  ]);
+  await press(page, '신청하기');
+  await expect(page.getByText('사업자등록증을 첨부해 주세요.')).toBeVisible();
+  await expect(page.getByText('사업자등록증 항목을 확인해 주세요.')).toBeVisible();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, '파일 선택')]);
   await chooser.setFiles({
     name: 'licence.png',
     mimeType: 'image/png',
@@ -99,7 +99,7 @@ test('check 10 an approved applicant gets the mode switch and a store QR, sells 
   await page.getByLabel('행사 이름').fill('개업 기념');
   await page.getByLabel('할인율 (%)').fill('10');
   await press(page, '행사 시작하기');
-  await expect(page.getByRole('button', { name: '개업 기념 끝내기' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '개업 기념 종료' })).toBeVisible();
   await inspect(page, 'info');
   await openTab(page, '홈');
 
@@ -128,7 +128,7 @@ test('check 10 an approved applicant gets the mode switch and a store QR, sells 
   await openTab(page, '정산');
   await press(page, '정산 계좌');
   await page.getByRole('dialog').getByRole('radio').click();
-  await expect(page.getByText('정산 계좌를 저장했어요')).toBeVisible();
+  await expect(page.getByRole('button', { name: /정산 계좌.*국민/ })).toBeVisible();
 
   await world.advance(DAY_MS);
   const nextMorning = await newPage();
@@ -160,7 +160,7 @@ test.describe(() => {
     await openTab(page, 'Employees');
     await page.getByLabel('Mobile number').fill(staff.phone);
     await press(page, 'Invite');
-    await expect(page.getByText('Added to your staff')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
     await inspect(page, 'employees');
 
     const till = await newPage(staff);
@@ -174,6 +174,11 @@ test.describe(() => {
     await customer.pay(shop, 100);
     await expect(till.getByRole('status').filter({ hasText: 'Just paid' })).toContainText('₩100');
     await inspect(till, 'staff');
+    // A till that hears nothing more must not go on showing an old payment as new.
+    await till.context().setOffline(true);
+    await expect(till.getByText('You are offline')).toBeVisible();
+    await expect(till.getByText('Last payment')).toBeVisible();
+    await till.context().setOffline(false);
 
     await press(page, /^Remove/);
     await press(page.getByRole('dialog'), 'Remove');

@@ -16,7 +16,9 @@ test.beforeEach(async ({ world }) => {
       lat: 37.574,
       lng: 127.002,
       category: 'seafood',
-      promotions: [{ benefitType: 'PercentOff', value: 10 }],
+      promotions: [
+        { benefitType: 'PercentOff', value: 10, endsAt: new Date('2099-03-02T00:00+09:00') },
+      ],
     },
     { name: '남문국수', lat: 37.559, lng: 126.977, district: '중구', category: 'restaurant' },
     { name: '바다상회', lat: 35.097, lng: 129.03, province: '부산', district: '중구' },
@@ -68,7 +70,9 @@ test.describe('with location', () => {
     await page.getByRole('radio', { name: /수산/ }).click();
     await expect(shops).toHaveText([/가득수산/]);
     await page.getByTestId('map-pin').click();
-    await expect(page.getByRole('dialog', { name: '가득수산' })).toContainText('장날 할인');
+    await expect(page.getByRole('dialog', { name: '가득수산' })).toContainText(
+      /장날 할인.*3월 1일 \(일\)까지/s,
+    );
     await expectAccessible(page);
     await screenshot(page, 'nearby-shop');
   });

@@ -20,13 +20,17 @@ test('a newcomer pays a demo shop without leaving the sandbox page', async ({ pa
   await expect(app.getByRole('heading', { name: '할매빈대떡' })).toBeVisible();
   await tap('8800');
   await app.getByRole('button', { name: 'Pay ₩8,800' }).click();
-  await expect(app.getByRole('dialog')).toBeVisible();
+  await expect(app.getByTestId('password-pad')).toBeVisible();
   await tap('258014');
   await expect(app.getByRole('heading', { name: 'Paid', exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: '한국어' }).click();
   await expect(app.getByTestId('balance')).toContainText('142,000원');
   await screenshot(page, 'sandbox-ko');
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.getByRole('button', { name: '앱에서 결제하기' }).click();
+  await expect(page.locator('iframe')).toBeInViewport({ ratio: 0.9 });
 
   await page.getByRole('button', { name: '응답 유실' }).click();
   await expect(page.getByRole('button', { name: '응답 유실', pressed: true })).toBeVisible();

@@ -11,6 +11,12 @@ test('Settings explains the permissions, and a chosen language lasts and reaches
   await expectAccessible(page);
   await screenshot(page, 'settings');
 
+  const promotions = page.getByRole('switch', { name: '혜택 알림' });
+  await expect(promotions).not.toBeChecked();
+  await promotions.click();
+  await expect(promotions).toBeChecked();
+  expect(await user.call('GET /me/notification-settings')).toEqual({ promoPushes: true });
+
   await page.getByRole('button', { name: /Language/ }).click();
   await page.getByRole('radio', { name: 'English' }).click();
   await expect.poll(async () => (await user.call('GET /me')).language).toBe('en');
@@ -18,7 +24,7 @@ test('Settings explains the permissions, and a chosen language lasts and reaches
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
 
   await page.getByRole('button', { name: 'Permissions' }).click();
-  const location = page.getByRole('heading', { name: 'Location (optional)' }).locator('../..');
+  const location = page.getByRole('heading', { name: 'Location (optional)' }).locator('../../..');
   await expect(location).toContainText('Allowed');
   await expect(location).toContainText('Without it, search by district.');
   await expectAccessible(page);

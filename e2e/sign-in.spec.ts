@@ -47,6 +47,8 @@ test('a newcomer signs up, is told of each slip, and sets a password and a patte
   await inspect(page, 'sign-in-code');
   await field(page, '인증번호').fill(code);
 
+  await button(page, '다음').click();
+  await expect(page.getByText('이름을 입력해 주세요.')).toBeVisible();
   await field(page, '이름').fill('박순자');
   await field(page, '생년월일').fill('550301');
   await inspect(page, 'sign-in-profile');

@@ -5,6 +5,7 @@ import {
   endOfDays,
   formatBizRegNo,
   isInKorea,
+  formatStorePhone,
   isStorePhone,
   isValidBenefit,
   readBizRegNo,
@@ -109,4 +110,15 @@ test('the fee rounds down, and always leaves the merchant something', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  '02-123-4567',
+  '02-1234-5678',
+  '051-123-4567',
+  '010-2345-6789',
+  '0507-1234-5678',
+  '1588-1234',
+])('the shop number %s is shown so, typed with hyphens or without', (shown) => {
+  expect([shown, shown.replaceAll('-', '')].map(formatStorePhone)).toEqual([shown, shown]);
 });

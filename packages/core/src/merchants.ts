@@ -76,6 +76,13 @@ export function isStorePhone(typed: string): boolean {
   return text === '' || /^\d{8,13}$/.test(typedDigits(text.replace(/^\+|[()]/g, '')) ?? '');
 }
 
+/** Puts the hyphens into a number that was typed without them. Any other is left as it is. */
+export function formatStorePhone(phone: string): string {
+  return phone
+    .replace(/^(02|050\d|0\d\d)(\d{3,4})(\d{4})$/, '$1-$2-$3')
+    .replace(/^(1\d{3})(\d{4})$/, '$1-$2');
+}
+
 export function maxBenefit(benefitType: Benefit['benefitType']): number {
   return benefitType === 'PercentOff' ? MAX_PERCENT_OFF : MAX_AMOUNT_OFF_WON;
 }

@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const merchant: Translation<typeof korean> = {
   mode: {
     title: 'Merchant Mode',
-    personal: 'Personal Mode',
+    personal: 'Personal',
     toMerchant: 'Switch to Merchant Mode',
     toPersonal: 'Switch to Personal Mode',
     closed: 'Merchant Mode is not available',
@@ -33,9 +33,10 @@ export const merchant: Translation<typeof korean> = {
     addressHint: 'Road, building number and stall',
     fullAddress: 'Address',
     appliedAt: 'Applied',
-    submit: 'Submit application',
+    submit: 'Apply',
     again: 'Apply again',
     reason: 'Reason',
+    lastReason: 'Why it was rejected',
     status: {
       Pending: 'Pending',
       Approved: 'Approved',
@@ -56,13 +57,13 @@ export const merchant: Translation<typeof korean> = {
     },
   },
   position: {
-    title: 'Shop position (optional)',
-    body: 'If you are at the shop, add your position. Otherwise we will set it from the address.',
-    use: 'Use my position',
-    added: 'Your position is added.',
-    remove: 'Remove position',
-    unavailable: 'We could not get your position. You can apply without it.',
-    abroad: 'Your position is outside Korea. You can apply without it.',
+    title: 'Shop location (optional)',
+    body: 'If you are at the shop, add your location. Otherwise we will set it from the address.',
+    use: 'Use my location',
+    added: 'Your location is added.',
+    remove: 'Remove location',
+    unavailable: 'We could not get your location. You can apply without it.',
+    abroad: 'Your location is outside Korea. You can apply without it.',
   },
   licence: {
     title: 'Business licence',
@@ -74,8 +75,8 @@ export const merchant: Translation<typeof korean> = {
     missing: 'Attach your business licence.',
   },
   problems: {
-    some: 'Check the fields marked in red.',
-    required: 'Fill this in.',
+    check: 'Check “{{field}}”.',
+    required: 'This is required.',
     choose: 'Choose one.',
     tooLong: 'Use at most {{max}} characters.',
     bizRegNo: 'That is not a valid registration number. Check its 10 digits.',

@@ -20,8 +20,8 @@ export const nearby: Translation<typeof korean> = {
   },
   districts: {
     search: 'Search by district',
-    example: 'Jongno, or 종로구',
-    none: 'No district with merchants matches',
+    example: 'e.g. Jongno',
+    none: 'No matching district has merchants',
     noneBody: 'Try the name of a city, county or district.',
   },
   shop: {
@@ -29,7 +29,6 @@ export const nearby: Translation<typeof korean> = {
     hours: 'Hours',
     phone: 'Phone',
     distance: 'Distance',
-    until: 'Until {{endsAt, dateTime}}',
   },
   refusals: {},
 };

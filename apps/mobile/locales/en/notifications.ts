@@ -19,7 +19,7 @@ export const notifications: Translation<typeof korean> = {
   },
   permission: {
     title: 'Turn on notifications',
-    body: 'Learn at once of a payment that you did not make.',
+    body: 'Know right away about a payment you did not make.',
     allow: 'Turn on',
     inBrowser: 'Change permissions in the site settings, beside the address bar.',
   },

@@ -2,7 +2,7 @@ import type { signIn as korean } from '../ko/signIn';
 import type { Translation } from '../types';
 
 export const signIn: Translation<typeof korean> = {
-  otherNumber: 'Use another number',
+  otherNumber: 'Change number',
   phone: {
     title: 'Start with your mobile number',
     body: 'Top up at a discount, and pay by QR at markets across Korea.',
@@ -16,8 +16,8 @@ export const signIn: Translation<typeof korean> = {
     },
   },
   code: {
-    title: 'Enter the code from the text message',
-    body: 'For {{phone}}',
+    title: 'Enter the code',
+    body: 'We texted it to {{phone}}.',
     label: 'SMS code',
     hint: 'It has 6 digits. Never tell it to anyone.',
     malformed: 'Enter the 6 digits.',
@@ -29,7 +29,8 @@ export const signIn: Translation<typeof korean> = {
     title: 'Your name and birth date',
     body: 'Bank accounts and gifts are matched on your name. Write it as your bank has it.',
     name: 'Name',
-    nameMissing: 'Enter your name, in up to {{most}} characters.',
+    nameMissing: 'Enter your name.',
+    nameTooLong: 'Enter your name, in up to {{most}} characters.',
     birthDate: 'Birth date',
     birthDateHint: 'Year, month, day, as in 19550301',
     birthDateWrong: 'Enter a past date as year, month, day: 19550301.',
@@ -45,10 +46,10 @@ export const signIn: Translation<typeof korean> = {
   },
   newDevice: {
     title: 'Enter your password',
-    body: 'This device is new to us, so we check once more.',
+    body: 'You have not used this device before.',
   },
   reset: {
-    title: 'Show that it is you',
+    title: 'Verify your identity',
     body: 'Set a new password with your sign-up details and an SMS code.',
     accountNumber: 'Linked account number',
     accountNumberHint: 'The full number of one account that you linked',

@@ -19,7 +19,7 @@ export const authMethods = {
   pattern: {
     name: '패턴',
     note: '점 {{least}}개 이상을 이어 그려요',
-    choose: '쓸 패턴을 그려 주세요',
+    choose: '새 패턴을 그려 주세요',
     repeat: '같은 패턴을 한 번 더 그려 주세요',
     mismatch: '두 패턴이 달라요. 처음부터 다시 그려 주세요.',
     tooShort: '점을 {{least}}개 이상 이어 주세요.',

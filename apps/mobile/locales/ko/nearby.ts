@@ -3,7 +3,7 @@ import type { RefusalTexts } from '../types';
 
 export const nearby = {
   title: '주변 가맹점',
-  here: '내 위치에서 가까운 순',
+  here: '가까운 순',
   change: '지역 바꾸기',
   category: '업종',
   all: '전체',
@@ -20,7 +20,7 @@ export const nearby = {
   },
   districts: {
     search: '지역 검색',
-    example: '예: 종로구, 부산 중구',
+    example: '예: 종로구',
     none: '가맹점이 있는 지역을 찾지 못했어요',
     noneBody: '시·군·구 이름으로 찾아 보세요.',
   },
@@ -29,7 +29,6 @@ export const nearby = {
     hours: '영업시간',
     phone: '전화',
     distance: '거리',
-    until: '{{endsAt, dateTime}}까지',
   },
   refusals: {} satisfies RefusalTexts<typeof nearbyRefusals>,
 };

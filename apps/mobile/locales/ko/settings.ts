@@ -6,7 +6,7 @@ export const settings = {
   cards: '결제 카드',
   gifts: '선물함',
   refundPolicy: '취소·환불 안내',
-  app: '보안과 앱',
+  app: '보안 및 앱 설정',
   authMethods: '인증 수단',
   authMethodsNote: '비밀번호, 패턴, 생체 인증',
   // Both languages name this row, so that someone who switched by mistake can find it again.
@@ -21,7 +21,7 @@ export const settings = {
     notifications: { title: '알림 (필수)', purpose: '결제 알림과 공지, 할인 소식을 보내 드려요.' },
     camera: {
       title: '카메라 (선택)',
-      purpose: '가게 QR을 찍고, 첨부할 사진을 찍어요. 없으면 가게 번호를 입력해 결제해요.',
+      purpose: '가게 QR을 찍고, 첨부할 사진을 찍어요. 없으면 가맹점 번호를 입력해 결제해요.',
     },
     photos: {
       title: '사진과 파일 (선택)',

@@ -11,7 +11,7 @@ import type { Merchant } from '@voucher/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyAsMerchant, useMerchantChange } from '@/api/merchants';
-import { FieldNote, LeaveGuard, Screen, Text, TextField } from '@/components';
+import { Banner, FieldNote, LeaveGuard, Screen, Text, TextField } from '@/components';
 import type { Attachment } from '@/services/attachments';
 import type { Position } from '@/services/location';
 import { useLanguage } from '@/stores/language';
@@ -49,6 +49,11 @@ export function ApplicationForm({ rejected }: { rejected: Merchant | null }): Re
     applyAsMerchant({ ...form.values, ...position }, file),
   );
 
+  const [firstFault] = [
+    ...form.faulty.map((name) => t(`merchant.application.${name}`)),
+    ...(licence ? [] : [t('merchant.licence.title')]),
+  ];
+
   const submit = (): void => {
     if (form.check() && licence) applying.mutate(licence);
   };
@@ -59,19 +64,25 @@ export function ApplicationForm({ rejected }: { rejected: Merchant | null }): Re
       footer={
         <>
           {/* The field at fault may be scrolled out of view. */}
-          {form.isChecked && !(form.isValid && licence) && (
-            <FieldNote
-              center
-              error={t(form.isValid ? 'merchant.licence.missing' : 'merchant.problems.some')}
-            />
+          {form.isChecked && firstFault && (
+            <FieldNote center error={t('merchant.problems.check', { field: firstFault })} />
           )}
           <SaveButton label={t('merchant.application.submit')} change={applying} onPress={submit} />
         </>
       }
     >
-      <Text variant="heading" heading={2}>
-        {t('merchant.application.intro')}
-      </Text>
+      {rejected?.rejectReason ? (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          title={t('merchant.application.lastReason')}
+          body={rejected.rejectReason}
+        />
+      ) : (
+        <Text variant="heading" heading={2}>
+          {t('merchant.application.intro')}
+        </Text>
+      )}
       <Text color="secondary">{t('merchant.application.introBody')}</Text>
       <TextField label={t('merchant.application.name')} {...form.field('name')} />
       <TextField
@@ -103,7 +114,11 @@ export function ApplicationForm({ rejected }: { rejected: Merchant | null }): Re
         hint={t('merchant.application.addressHint')}
         {...form.field('address')}
       />
-      <LicenceField licence={licence} onChange={setLicence} />
+      <LicenceField
+        licence={licence}
+        isMissing={form.isChecked && !licence}
+        onChange={setLicence}
+      />
       <PositionField position={position} onChange={setPosition} />
       <LeaveGuard when={form.isChanged || licence !== null} />
     </Screen>

@@ -63,7 +63,7 @@ function EmployeeRow({ employee }: { employee: Employee }): ReactElement {
     <ListRow
       title={phone}
       subtitle={t(status === 'Invited' ? 'merchant.employees.invited' : `merchant.roles.${role}`)}
-      trailing={
+      value={
         role === 'Staff' && (
           <RemoveButton
             label={t('merchant.employees.remove')}

@@ -17,10 +17,11 @@ const SOURCES = [
 
 interface LicenceFieldProps {
   licence: Attachment | null;
+  isMissing: boolean;
   onChange: (licence: Attachment) => void;
 }
 
-export function LicenceField({ licence, onChange }: LicenceFieldProps): ReactElement {
+export function LicenceField({ licence, isMissing, onChange }: LicenceFieldProps): ReactElement {
   const { t } = useTranslation();
   const camera = usePermission('camera');
   const [problem, setProblem] = useState<string | null>(null);
@@ -49,7 +50,10 @@ export function LicenceField({ licence, onChange }: LicenceFieldProps): ReactEle
           />
         )}
         {licence && <Banner tone="success" icon="attach" body={licence.name} />}
-        <FieldNote error={problem} hint={t('merchant.licence.hint')} />
+        <FieldNote
+          error={problem ?? (isMissing ? t('merchant.licence.missing') : null)}
+          hint={t('merchant.licence.hint')}
+        />
         {SOURCES.map(([source, icon]) => (
           <Button
             key={source}

@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goToTab } from '@/app/navigation';
 import type { ScreenProps } from '@/app/routes';
-import { Button, EmptyState, Pills, QueryView, Screen, Text } from '@/components';
+import { Button, EmptyState, QueryView, Screen, Text } from '@/components';
 import { useMode } from '@/stores/mode';
 import { space } from '@/theme';
 import { EmployeesTab } from './EmployeesTab';
 import { SalesTab } from './SalesTab';
 import { SettlementsTab } from './SettlementsTab';
+import { ShopTabs, type ShopTab } from './ShopTabs';
 import { StoreInfoTab } from './StoreInfoTab';
 import { TillTab } from './TillTab';
 import { useMyMerchants } from './useMyMerchants';
 import { useTodaysSales } from './useTodaysSales';
 
-const TABS = {
-  Owner: ['Till', 'Sales', 'Settlements', 'Employees', 'StoreInfo'],
-  Staff: ['Till', 'Sales'],
-} as const;
-type Tab = (typeof TABS.Owner)[number];
+/** The header never scrolls away, so large text there would crowd out the sales. */
+const HEADER_GROWTH = 1.2;
 
 const toPersonalMode = (): void => goToTab('Home');
 
@@ -49,7 +47,7 @@ export function MerchantHomeScreen({ route }: ScreenProps<'MerchantHome'>): Reac
 function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
   const { t } = useTranslation();
   const { id, name, role } = workplace;
-  const [tab, setTab] = useState<Tab>('Till');
+  const [tab, setTab] = useState<ShopTab>('Till');
   const today = useTodaysSales(id, { withToast: tab !== 'Till' && tab !== 'Sales' });
 
   useEffect(() => {
@@ -63,11 +61,10 @@ function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
       onBack={null}
       header={
         <View style={styles.title}>
-          <Text
-            variant="tag"
-            color="deep"
-          >{`${t('merchant.mode.title')} · ${t(`merchant.roles.${role}`)}`}</Text>
-          <Text variant="title" heading={1} numberOfLines={2}>
+          <Text variant="tag" color="deep" maxFontSizeMultiplier={HEADER_GROWTH}>
+            {t('merchant.mode.title')}
+          </Text>
+          <Text variant="title" heading={1} numberOfLines={2} maxFontSizeMultiplier={HEADER_GROWTH}>
             {name}
           </Text>
         </View>
@@ -77,25 +74,20 @@ function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
           variant="secondary"
           compact
           label={t('merchant.mode.personal')}
+          accessibilityLabel={t('merchant.mode.toPersonal')}
           onPress={toPersonalMode}
           style={styles.leave}
         />
       }
     >
-      <View style={styles.tabs}>
-        <Pills
-          tabs
-          label={t('merchant.mode.title')}
-          options={TABS[role].map((value) => ({ value, label: t(`merchant.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
+      <View style={styles.page}>
+        {tab === 'Till' && <TillTab workplace={workplace} today={today} />}
+        {tab === 'Sales' && <SalesTab id={id} today={today} />}
+        {tab === 'Settlements' && <SettlementsTab id={id} />}
+        {tab === 'Employees' && <EmployeesTab id={id} />}
+        {tab === 'StoreInfo' && <StoreInfoTab id={id} />}
       </View>
-      {tab === 'Till' && <TillTab workplace={workplace} today={today} />}
-      {tab === 'Sales' && <SalesTab id={id} today={today} />}
-      {tab === 'Settlements' && <SettlementsTab id={id} />}
-      {tab === 'Employees' && <EmployeesTab id={id} />}
-      {tab === 'StoreInfo' && <StoreInfoTab id={id} />}
+      <ShopTabs role={role} value={tab} onChange={setTab} />
     </Screen>
   );
 }
@@ -103,5 +95,5 @@ function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
 const styles = StyleSheet.create({
   title: { paddingRight: space.sm },
   leave: { marginRight: space.md },
-  tabs: { paddingHorizontal: space.edge, paddingBottom: space.sm },
+  page: { flex: 1, paddingTop: space.xs },
 });

@@ -25,7 +25,7 @@ export function RemoveButton({
   return (
     <>
       <Button
-        variant="quiet"
+        variant="secondary"
         compact
         {...button}
         onPress={() => {

@@ -13,5 +13,5 @@ export function SalesTab({
   today: UseQueryResult<TodaysSales>;
 }): ReactElement {
   const sales = useMerchantPages('GET /me/merchants/:id/sales', id);
-  return <SaleList query={sales} header={today.data && <TodayCard today={today.data} />} />;
+  return <SaleList query={sales} header={<TodayCard query={today} />} />;
 }

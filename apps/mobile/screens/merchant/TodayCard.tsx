@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Sale, TodaysSales } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +7,20 @@ import { Card, DetailRows, Text } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, space, tones } from '@/theme';
+import { useIsLive } from './useTodaysSales';
 
-export function TodayCard({ today }: { today: TodaysSales }): ReactElement {
+export function TodayCard({ query }: { query: UseQueryResult<TodaysSales> }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLive = useIsLive(query);
+  const today = query.data;
+  if (!today) return null;
   return (
     <Card>
       {today.latest ? (
-        <LatestSale sale={today.latest} isNew={today.latestIsNew} />
+        <LatestSale sale={today.latest} isNew={isLive && today.latestIsNew} />
       ) : (
-        <Text color="secondary">{t('merchant.today.waiting')}</Text>
+        isLive && <Text color="secondary">{t('merchant.today.waiting')}</Text>
       )}
       <DetailRows
         rows={[
@@ -66,6 +71,12 @@ function LatestSale({ sale, isNew }: { sale: Sale; isNew: boolean }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  sale: { paddingVertical: space.md, paddingHorizontal: space.xs, borderRadius: radius.row },
+  sale: {
+    marginTop: -space.sm,
+    marginHorizontal: -space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.row,
+  },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -8,7 +8,8 @@ interface Fields<Values> {
   values: Values;
   isChanged: boolean;
   isChecked: boolean;
-  isValid: boolean;
+  /** The fields with a problem, in the form's order. */
+  faulty: (keyof Values)[];
   /** Spread into a `TextField` or a `ChoiceField`. */
   field(name: keyof Values): { value: string; error: Problem; onChangeText(text: string): void };
   /** Shows every problem from now on, and says whether there is none. */
@@ -24,12 +25,12 @@ export function useFields<Values extends Record<string, string>>(
   const [values, setValues] = useState(initial);
   const [isChecked, setChecked] = useState(false);
   const problems = problemsOf(values);
-  const isValid = !Object.values(problems).some(Boolean);
+  const faulty = Object.keys(values).filter((name) => problems[name]);
 
   return {
     values,
     isChecked,
-    isValid,
+    faulty,
     isChanged: Object.keys(values).some((name) => values[name] !== initial[name]),
     field: (name) => ({
       value: values[name]!,
@@ -38,7 +39,7 @@ export function useFields<Values extends Record<string, string>>(
     }),
     check: () => {
       setChecked(true);
-      return isValid;
+      return faulty.length === 0;
     },
     reset: () => {
       setValues(initial);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/client';
 import { refreshMerchants, useMerchantQuery } from '@/api/merchants';
 import { showToast } from '@/components';
+import { useOnline } from '@/hooks/useOnline';
 import { haptics } from '@/services/haptics';
 
 const POLL_MS = 1.5 * SECOND_MS;
@@ -41,4 +42,9 @@ export function useTodaysSales(
   }, [isShutOut]);
 
   return today;
+}
+
+/** False once the sales have stopped arriving. */
+export function useIsLive(today: UseQueryResult<TodaysSales>): boolean {
+  return useOnline() && !today.error;
 }

@@ -1,4 +1,9 @@
-import { CATEGORY_NAMES, type MerchantCategory } from '@voucher/core';
+import {
+  CATEGORY_NAMES,
+  formatStorePhone,
+  fullAddress,
+  type MerchantCategory,
+} from '@voucher/core';
 import type { NearbyMerchant } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +17,7 @@ import {
   Text,
   type IconName,
 } from '@/components';
+import { benefitText, lastDayText } from '@/screens/merchant/promotionText';
 import { useLanguage } from '@/stores/language';
 
 const ICONS: Record<MerchantCategory, IconName> = {
@@ -54,12 +60,8 @@ export function MerchantRow({
           {shop.hours}
         </Text>
       ) : null}
-      {shop.promotions.map(({ id, benefitType, value }) => (
-        <StatusBadge
-          key={id}
-          tone="success"
-          label={t(`merchant.promotions.benefit.${benefitType}`, { value })}
-        />
+      {shop.promotions.map((promotion) => (
+        <StatusBadge key={promotion.id} tone="success" label={benefitText(t, promotion)} />
       ))}
     </ListRow>
   );
@@ -76,24 +78,24 @@ export function MerchantSheet({
   const language = useLanguage();
   const facts = [
     [t('nearby.category'), CATEGORY_NAMES[shop.category][language]],
-    [t('nearby.shop.address'), `${shop.province} ${shop.district} ${shop.address}`],
+    [t('nearby.shop.address'), fullAddress(shop)],
     [
       t('nearby.shop.distance'),
       shop.distanceMetres === null ? '' : distanceText(shop.distanceMetres),
     ],
     [t('nearby.shop.hours'), shop.hours],
-    [t('nearby.shop.phone'), shop.phone],
+    [t('nearby.shop.phone'), formatStorePhone(shop.phone)],
   ] as const;
   return (
     <Sheet open title={shop.name} onClose={onClose}>
       {shop.description ? <Text color="secondary">{shop.description}</Text> : null}
-      {shop.promotions.map(({ id, title, benefitType, value, endsAt }) => (
+      {shop.promotions.map((promotion) => (
         <Banner
-          key={id}
+          key={promotion.id}
           tone="success"
           icon="pricetag"
-          title={t(`merchant.promotions.benefit.${benefitType}`, { value })}
-          body={`${title}\n${t('nearby.shop.until', { endsAt })}`}
+          title={benefitText(t, promotion)}
+          body={`${promotion.title}\n${lastDayText(t, promotion)}`}
         />
       ))}
       <Card>

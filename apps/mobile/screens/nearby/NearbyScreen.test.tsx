@@ -3,7 +3,7 @@ import { fake, launchSignedIn, press } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
 test('with location allowed but switched off, districts are offered until a position is found', async () => {
-  await fake.addShop({ name: '중앙떡집', hours: '08:00–20:00', phone: '02-000-0000' });
+  await fake.addShop({ name: '중앙떡집', hours: '08:00–20:00', phone: '020000000' });
   await launchSignedIn();
   fireEvent.press(screen.getByRole('tab', { name: 'Nearby' }));
   await press('Use my location');

@@ -1,7 +1,7 @@
 import type { Notification } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, StatusBadge, type IconName } from '@/components';
+import { ListRow, StatusBadge, Text, type IconName } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { openNotification } from './openNotification';
 
@@ -19,11 +19,11 @@ export function NotificationRow({ notification }: { notification: Notification }
     <ListRow
       icon={ICONS[type]}
       tone={read ? 'neutral' : 'info'}
-      title={body}
-      subtitle={`${t(`notifications.types.${type}`)} · ${format.time(createdAt)}`}
+      title={`${t(`notifications.types.${type}`)} · ${format.time(createdAt)}`}
       chevron={subject !== null}
       onPress={() => openNotification(notification)}
     >
+      <Text color={read ? 'secondary' : 'text'}>{body}</Text>
       {!read && <StatusBadge label={t('notifications.unread')} tone="info" />}
     </ListRow>
   );

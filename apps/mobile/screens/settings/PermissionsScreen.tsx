@@ -33,12 +33,14 @@ function PermissionCard({ name }: { name: PermissionName }): ReactElement {
     <Card>
       <View style={styles.top}>
         <IconTile name={ICONS[name]} />
-        <Text variant="label" heading={2} style={styles.title}>
-          {title}
-        </Text>
-        {state && (
-          <StatusBadge tone={TONES[state]} label={t(`settings.permissions.states.${state}`)} />
-        )}
+        <View style={styles.name}>
+          <Text variant="label" heading={2}>
+            {title}
+          </Text>
+          {state && (
+            <StatusBadge tone={TONES[state]} label={t(`settings.permissions.states.${state}`)} />
+          )}
+        </View>
       </View>
       <Text color="secondary">{t(`settings.permissions.${name}.purpose`)}</Text>
       {isBlockedByBrowser ? (
@@ -73,12 +75,6 @@ export function PermissionsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.md,
-    rowGap: space.sm,
-  },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -5,7 +5,6 @@ import { useChangeMe } from '@/api/authMethods';
 import { call, isRefusal } from '@/api/client';
 import { Button } from '@/components';
 import { errorText } from '@/locales/errorText';
-import { LockNotice } from '@/screens/confirmation/LockNotice';
 import { PasswordPad } from '@/screens/confirmation/PasswordPad';
 import { useTries } from '@/screens/confirmation/useTries';
 import { useSession } from '@/stores/session';
@@ -23,26 +22,38 @@ export function NewDeviceStep({ me, ...frame }: StepFrame & { me: Me }): ReactEl
 
   if (isResetting) return <PasswordReset me={me} onLeave={() => setResetting(false)} />;
 
+  const forgot = (
+    <Button
+      compact
+      variant="quiet"
+      label={t('authMethods.prompt.forgot')}
+      onPress={() => setResetting(true)}
+    />
+  );
+
+  if (lockedUntil)
+    return (
+      <Step
+        {...frame}
+        icon="lock-closed-outline"
+        title={t('authMethods.prompt.locked')}
+        body={t('signIn.refusals.AUTH_LOCKED', { lockedUntil })}
+      >
+        {forgot}
+      </Step>
+    );
+
   return (
     <Step {...frame} low title={t('signIn.newDevice.title')} body={t('signIn.newDevice.body')}>
-      {lockedUntil ? (
-        <LockNotice lockedUntil={lockedUntil} />
-      ) : (
-        <PasswordPad
-          hint={warning}
-          error={
-            enrol.error && !isRefusal(enrol.error, 'AUTH_LOCKED') ? errorText(t, enrol.error) : null
-          }
-          busy={enrol.isPending}
-          onComplete={enrol.mutate}
-        />
-      )}
-      <Button
-        compact
-        variant="quiet"
-        label={t('authMethods.prompt.forgot')}
-        onPress={() => setResetting(true)}
+      <PasswordPad
+        hint={warning}
+        error={
+          enrol.error && !isRefusal(enrol.error, 'AUTH_LOCKED') ? errorText(t, enrol.error) : null
+        }
+        busy={enrol.isPending}
+        onComplete={enrol.mutate}
       />
+      {forgot}
     </Step>
   );
 }

@@ -56,7 +56,7 @@ export function PhoneSignIn(): ReactElement {
   return (
     <Step
       header={
-        <Text variant="title" color="deep">
+        <Text variant="title" color="deep" maxFontSizeMultiplier={1.2}>
           {t('common.appName')}
         </Text>
       }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { IconTile, Screen, Text, type IconName } from '@/components';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { space } from '@/theme';
 
 /** What the flow around a step decides. */
@@ -23,6 +24,7 @@ interface StepProps extends StepFrame {
 
 /** One question to a screen. */
 export function Step({ icon, title, body, low, children, ...screen }: StepProps): ReactElement {
+  const isShort = useIsShortScreen();
   // Steps are not screens of the navigator, so Android's Back would leave the whole flow.
   const { onBack } = screen;
   const isFocused = useIsFocused();
@@ -37,7 +39,7 @@ export function Step({ icon, title, body, low, children, ...screen }: StepProps)
   return (
     <Screen {...screen}>
       <View aria-live="polite" style={[styles.question, low && styles.centred]}>
-        {icon && <IconTile name={icon} size={56} />}
+        {icon && !isShort && <IconTile name={icon} size={56} />}
         <Text variant="heading" heading={1} center={low}>
           {title}
         </Text>

@@ -24,6 +24,7 @@ export function useIdentityFields(): IdentityFields {
   const [typedDate, setTypedDate] = useState('');
   const [hasTried, setTried] = useState(false);
   const birthDate = readBirthDate(typedDate, new Date());
+  const nameProblem = tidyName(name) ? 'signIn.profile.nameTooLong' : 'signIn.profile.nameMissing';
 
   return {
     validate() {
@@ -34,11 +35,7 @@ export function useIdentityFields(): IdentityFields {
       <>
         <TextField
           label={t('signIn.profile.name')}
-          error={
-            hasTried && !isValidName(name)
-              ? t('signIn.profile.nameMissing', { most: MAX_NAME_LENGTH })
-              : null
-          }
+          error={hasTried && !isValidName(name) ? t(nameProblem, { most: MAX_NAME_LENGTH }) : null}
           autoComplete="name"
           value={name}
           onChangeText={setName}

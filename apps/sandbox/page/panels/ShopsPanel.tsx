@@ -11,7 +11,7 @@ import type { Phone } from '../phone';
 const TEXT = {
   ko: {
     title: '데모 가게',
-    hint: 'QR을 찍거나, 앱의 QR 결제에서 가게 번호를 입력해요.',
+    hint: 'QR을 찍거나, 앱의 QR 결제에서 가맹점 번호를 입력해요.',
     promotion: '할인 중',
     pay: '앱에서 결제하기',
     qr: (name: string) => `${name} QR 코드`,
