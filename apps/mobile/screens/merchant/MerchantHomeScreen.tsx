@@ -74,7 +74,6 @@ function OpenShop({ workplace }: { workplace: Workplace }): ReactElement {
           variant="secondary"
           compact
           label={t('merchant.mode.personal')}
-          accessibilityLabel={t('merchant.mode.toPersonal')}
           onPress={toPersonalMode}
           style={styles.leave}
         />

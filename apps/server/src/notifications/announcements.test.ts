@@ -34,6 +34,26 @@ test('an announcement reaches inbox and phone once, also when it is submitted tw
   expect(await latest(), 'a half-signed-up number is left out').toMatchObject({ recipients: 1 });
 });
 
+test('a promotion always reaches the inbox, and the phone only while the user wants it', async () => {
+  await user.call('POST /devices', { body: { token: 'ExponentPushToken[reader]' } });
+  const want = (promoPushes) =>
+    user.call('PUT /me/notification-settings', { body: { promoPushes } });
+  async function isPushed(bodyKo) {
+    await announce(draft({ type: 'Promo', bodyKo }));
+    await world.runJobs();
+    const { items } = await user.call('GET /notifications', { query: {} });
+    expect(items.map(({ body }) => body)).toContain(bodyKo);
+    return (await world.control('GET /push')).items.some(({ body }) => body === bodyKo);
+  }
+
+  expect(await isPushed('첫 혜택')).toBe(false);
+  await Promise.all([want(true), want(true)]);
+  expect(await user.call('GET /me/notification-settings')).toEqual({ promoPushes: true });
+  expect(await isPushed('둘째 혜택')).toBe(true);
+  await want(false);
+  expect(await isPushed('셋째 혜택')).toBe(false);
+});
+
 test.each([' ', '가'.repeat(501)])('an empty or overlong text is refused', async (bodyKo) => {
   expect((await announce(draft({ bodyKo }))).problem).toMatchObject({ field: 'bodyKo' });
 });

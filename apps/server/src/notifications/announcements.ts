@@ -17,8 +17,9 @@ export const USERS_PER_CHUNK = 2000;
 /** The characters of an id that hold its time and its version. */
 const ID_TIME_LENGTH = 15;
 
-const WITH_A_PHONE = `select * from delivered
-  where (select true from push_tokens where user_id = delivered.user_id limit 1)`;
+const WORTH_A_PUSH = `select * from delivered
+  where (select true from push_tokens where user_id = delivered.user_id limit 1)
+    and (type <> 'Promo' or (select true from promo_consents where user_id = delivered.user_id))`;
 
 type Draft = ParsedInput<'POST /operator/announcements'>['body'];
 
@@ -94,7 +95,7 @@ export const deliverAnnouncements: Job = {
           select overlay(gen_random_uuid()::text placing ${timePart} from 1)::uuid, id, ${next.type}, ${next.bodyKo}, ${next.bodyEn}, ${now}
           from users where id > ${next.lastUserId} and name is not null order by id limit ${USERS_PER_CHUNK}
           returning id, user_id, type, created_at),
-        queued as (${sql.raw(queuePushes(WITH_A_PHONE))})
+        queued as (${sql.raw(queuePushes(WORTH_A_PUSH))})
         select user_id "userId" from delivered order by 1`);
       await tx
         .update(announcements)
