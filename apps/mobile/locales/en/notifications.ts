@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const notifications: Translation<typeof korean> = {
   title: 'Notifications',
-  bell: 'Notifications, {{count}} unread',
+  bell: 'Notifications, {{unread}} unread',
   readAll: 'Mark all read',
   unread: 'New',
   types: { Payment: 'Activity', Notice: 'Notice', Promo: 'Promotion (ad)' },

@@ -3,7 +3,7 @@ import type { RefusalTexts } from '../types';
 
 export const notifications = {
   title: '알림',
-  bell: '알림, 안 읽음 {{count}}',
+  bell: '알림, 안 읽음 {{unread}}',
   readAll: '모두 읽음',
   unread: '새 알림',
   types: { Payment: '거래', Notice: '안내', Promo: '혜택 (광고)' },

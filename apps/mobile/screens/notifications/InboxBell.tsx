@@ -4,7 +4,7 @@ import { SECOND_MS } from '@voucher/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unreadQuery } from '@/api/notifications';
-import { IconButton } from '@/components';
+import { IconButton, badgeText } from '@/components';
 import { usePolling } from '@/hooks/usePolling';
 
 export function InboxBell(): ReactElement {
@@ -14,7 +14,9 @@ export function InboxBell(): ReactElement {
   return (
     <IconButton
       icon="notifications-outline"
-      label={count > 0 ? t('notifications.bell', { count }) : t('notifications.title')}
+      label={
+        count > 0 ? t('notifications.bell', { unread: badgeText(count) }) : t('notifications.title')
+      }
       count={count}
       onPress={() => navigation.navigate('Inbox')}
     />
