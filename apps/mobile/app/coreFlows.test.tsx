@@ -59,7 +59,7 @@ test('a known user on a new device can back out before the password', async () =
   const user = await fake.addUser();
   await signInBySms(user.phone);
   await screen.findByText('Enter your password');
-  await press('Use another number');
+  await press('Change number');
 
   await screen.findByLabelText('Mobile number');
   expect(await fake.calls()).toContainEqual({ route: 'POST /auth/sign-out' });
