@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@voucher/core';
 import {
   Expo,
@@ -10,6 +11,8 @@ import { Agent } from 'undici';
 import type { Config } from '../platform/config';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
+/** Expo takes no more from a project. Past it, a request is refused and its alerts wait minutes. */
+const PUSHES_A_SECOND = 600;
 export const PUSH_BATCH = Expo.pushNotificationChunkSizeLimit;
 
 const connections = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
@@ -62,11 +65,15 @@ export function createPush(
   }
 
   return {
-    send: (messages) =>
-      expo
+    async send(messages) {
+      const pause = sleep((messages.length * SECOND_MS) / PUSHES_A_SECOND);
+      const tickets = await expo
         .sendPushNotificationsAsync(messages)
         .catch((error: ExpoError) => sendByProject(messages, error))
-        .catch(noAnswer),
+        .catch(noAnswer);
+      await pause;
+      return tickets;
+    },
     receipts: (ticketIds) => expo.getPushNotificationReceiptsAsync(ticketIds).catch(noAnswer),
   };
 }
