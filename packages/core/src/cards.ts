@@ -9,7 +9,7 @@ export const MIN_CARD_DIGITS = 13;
 export const MAX_CARD_DIGITS = 19;
 
 /** A terminal that timed out just before midnight can still undo its payment for this long. */
-export const REVERSAL_GRACE_MS = HOUR_MS;
+const REVERSAL_GRACE_MS = HOUR_MS;
 
 /** The Luhn digit that completes a card number. */
 export function cardCheckDigit(digits: string): string {

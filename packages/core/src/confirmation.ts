@@ -13,7 +13,7 @@ export const SMS_CODE_LENGTH = 6;
 export const SMS_CODE_LIFE_MS = 3 * MINUTE_MS;
 export const SMS_CODE_TRIES = 5;
 
-export const AFTER_RESET_MS = DAY_MS;
+const AFTER_RESET_MS = DAY_MS;
 export const AFTER_RESET_LIMIT_WON = 50_000;
 
 export interface Tries {

@@ -7,7 +7,7 @@ export const PAYMENT_BURST_WINDOW_MS = 10 * MINUTE_MS;
 export const PAYMENT_BURST_LIMIT = 5;
 export const NEW_ACCOUNT_MS = HOUR_MS;
 export const NEW_DEVICE_MS = DAY_MS;
-export const LARGE_AMOUNT_WON = 300_000;
+const LARGE_AMOUNT_WON = 300_000;
 
 /** A held payment that nobody reviews in this time is declined: the customer has paid cash by then. */
 export const HELD_PAYMENT_TIMEOUT_MS = 30 * MINUTE_MS;

@@ -2,7 +2,7 @@ import { WHOLE_BPS, shareRoundedHalfUp } from './money';
 import type { Refusal } from './refusal';
 
 export const TOP_UP_STEP_WON = 10_000;
-export const MAX_TOP_UP_WON = 500_000;
+const MAX_TOP_UP_WON = 500_000;
 export const MONTHLY_TOP_UP_LIMIT_WON = 500_000;
 
 /** What vouchers cost at a discount. It prices a top-up, and what a cancel or refund pays back. */

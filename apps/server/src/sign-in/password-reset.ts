@@ -17,7 +17,7 @@ import { devices } from './tables';
 
 type Reset = ParsedInput<'POST /auth/password-reset'>['body'];
 
-export const RESET_TRIES: AttemptLimit = { max: 5, windowMs: DAY_MS, code: 'RESET_LOCKED' };
+const RESET_TRIES: AttemptLimit = { max: 5, windowMs: DAY_MS, code: 'RESET_LOCKED' };
 
 const NOTICE = {
   ko: '시장상품권 비밀번호가 재설정됐어요. 본인이 아니라면 바로 고객센터에 알려 주세요.',

@@ -15,9 +15,9 @@ import { sameSecret } from '../platform/keys';
 import { refuse, refuseField } from '../platform/refused';
 import { smsCodes } from './tables';
 
-export const CODES_PER_NUMBER = { max: 10, windowMs: HOUR_MS };
+const CODES_PER_NUMBER = { max: 10, windowMs: HOUR_MS };
 // A carrier puts many phones behind one address.
-export const CODES_PER_ADDRESS = { max: 100, windowMs: HOUR_MS };
+const CODES_PER_ADDRESS = { max: 100, windowMs: HOUR_MS };
 
 const TEXT: Record<Language, (code: string) => string> = {
   ko: (code) => `시장상품권 인증번호 [${code}] 다른 사람에게 알려주지 마세요.`,

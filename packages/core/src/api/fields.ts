@@ -26,7 +26,7 @@ export const personName = text(MAX_NAME_LENGTH * 4)
   .refine(isValidName, `Expected a name of 1 to ${MAX_NAME_LENGTH} characters`)
   .transform(tidyName);
 
-export const PHONE_PROBLEMS: Record<PhoneProblem, string> = {
+const PHONE_PROBLEMS: Record<PhoneProblem, string> = {
   notANumber: 'Not a phone number',
   foreign: 'Not a Korean number',
   notMobile: 'Not a mobile number',

@@ -30,7 +30,7 @@ export const giftRefusals = {
 /** One character, as a person counts it, can take this many code units: a family emoji has 11. */
 const UNITS_A_CHARACTER = 20;
 
-export const giftMessage = text(MAX_GIFT_MESSAGE_LENGTH * UNITS_A_CHARACTER).refine(
+const giftMessage = text(MAX_GIFT_MESSAGE_LENGTH * UNITS_A_CHARACTER).refine(
   isValidGiftMessage,
   `Expected at most ${MAX_GIFT_MESSAGE_LENGTH} characters`,
 );

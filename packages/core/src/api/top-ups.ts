@@ -17,7 +17,7 @@ export const topUpRefusals = {
   PAYOUT_UNDER_WAY: [409, 'This payout is already being sent, or has been paid.'],
 } as const satisfies Refusals;
 
-export const TOP_UP_STATUSES = [
+const TOP_UP_STATUSES = [
   'Pending',
   'Held',
   'Completed',
@@ -25,7 +25,7 @@ export const TOP_UP_STATUSES = [
   'Cancelled',
   'Refunded',
 ] as const;
-export const PAYOUT_STATUSES = ['Sending', 'Paid', 'NeedsAccount'] as const;
+const PAYOUT_STATUSES = ['Sending', 'Paid', 'NeedsAccount'] as const;
 const BANK_REFUSALS = ['funds', 'limit', 'closedAccount', 'declined'] as const;
 
 export const payout = z.object({

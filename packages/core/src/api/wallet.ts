@@ -3,8 +3,8 @@ import { id, instant, month, pageOf, pageQuery } from './fields';
 import { PAYMENT_CHANNELS } from './payments';
 import type { Routes } from './route';
 
-export const HISTORY_TYPES = ['TopUp', 'Payment', 'Gift', 'Refund'] as const;
-export const HISTORY_PLACES = ['Online', 'Offline'] as const;
+const HISTORY_TYPES = ['TopUp', 'Payment', 'Gift', 'Refund'] as const;
+const HISTORY_PLACES = ['Online', 'Offline'] as const;
 
 const wallet = z.object({
   userId: id,
