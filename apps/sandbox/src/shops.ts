@@ -21,10 +21,12 @@ export interface ShopPlan extends Partial<Omit<typeof merchants.$inferInsert, 'o
 
 export type Shop = typeof merchants.$inferSelect & { qrCode: string; owner: User };
 
-/** A made-up registration number whose check digit holds. */
+let bizRegSerial = randomInt(1e9, 9e9);
+
+/** A made-up registration number whose check digit holds, new to this process. */
 export function newBizRegNo(): string {
   for (;;) {
-    const bizRegNo = readBizRegNo(String(randomInt(1e9, 1e10)));
+    const bizRegNo = readBizRegNo(String(bizRegSerial++));
     if (bizRegNo) return bizRegNo;
   }
 }
