@@ -1,18 +1,15 @@
-import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@voucher/core';
 import type { Route } from '@voucher/core/api';
 
-/** Enough to share a commit, and few enough to take about a payment's own time. */
-const SLICE = 8;
-const BUSY_SHARE = 0.5;
-/** However busy payments keep the process, a slice goes this often. */
-const LONGEST_PAUSE_MS = 20;
+/** Enough to share a commit, and few enough to take no longer than a payment does. */
+const SLICE = 4;
+/** With that slice, top-ups use about a third of the process. */
+const PAUSE_MS = 25;
 
 /**
- * Keeps a top-up rush from delaying payments. While payments are arriving, requests that give way
- * are let in a slice at a time, each once the process has had as much rest as work since the last.
- * Gives a promise only to a request that has to wait.
+ * Keeps a top-up rush from delaying payments: while payments are arriving, requests that give way
+ * are let in a slice at a time. Gives a promise only to a request that has to wait.
  */
 export function createRightOfWay(): (priority: Route['priority']) => Promise<void> | undefined {
   const waiting: (() => void)[] = [];
@@ -20,20 +17,11 @@ export function createRightOfWay(): (priority: Route['priority']) => Promise<voi
   let isPacing = false;
   const arePaymentsArriving = (): boolean => performance.now() - lastPaymentAt < SECOND_MS;
 
-  async function pause(): Promise<void> {
-    const start = performance.eventLoopUtilization();
-    for (;;) {
-      await sleep(1);
-      const { utilization, active, idle } = performance.eventLoopUtilization(start);
-      if (utilization <= BUSY_SHARE || active + idle >= LONGEST_PAUSE_MS) return;
-    }
-  }
-
   async function pace(): Promise<void> {
     isPacing = true;
     while (waiting.length > 0) {
       for (const admit of waiting.splice(0, arePaymentsArriving() ? SLICE : Infinity)) admit();
-      await pause();
+      await sleep(PAUSE_MS);
     }
     isPacing = false;
   }
