@@ -50,8 +50,8 @@ test('on the smallest phone, a top-up, a payment and a gift need only a keyboard
   await press('Go to Home');
 
   await press('Pay');
-  await press('Type the shop code');
-  await fill('Shop code', shop.merchantCode);
+  await press('Type the merchant code');
+  await fill('Merchant code', shop.merchantCode);
   await page.keyboard.press('Enter');
   await expect(heading(shop.name)).toBeVisible();
   await typeOnKeypad('6000');

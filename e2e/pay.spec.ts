@@ -183,10 +183,10 @@ test('without a camera, a shop is paid by its typed code', async ({ page, user, 
   await expect(page.getByText('The camera reads the shop’s QR')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'pay-no-camera');
-  await button(page, 'Type the shop code').press('Enter');
-  const field = page.getByRole('textbox', { name: 'Shop code' });
+  await button(page, 'Type the merchant code').press('Enter');
+  const field = page.getByRole('textbox', { name: 'Merchant code' });
   await field.fill(shop.merchantCode.slice(0, 7) + ((Number(shop.merchantCode[7]) + 1) % 10));
-  await expect(page.getByText('That is not a shop code')).toBeVisible();
+  await expect(page.getByText('That is not a merchant code')).toBeVisible();
   // A phone's keyboard leaves the sheet less room than it needs.
   await page.setViewportSize({ width: 390, height: 220 });
   await expect(field).toBeInViewport();

@@ -27,8 +27,8 @@ test('with the optional permissions denied, top-up, payment and gifting work', a
 
   await page.goto('/pay');
   await expect(page.getByText('Camera access is off')).toBeVisible();
-  await press('Type the shop code');
-  await page.getByRole('textbox', { name: 'Shop code' }).fill(shop.merchantCode);
+  await press('Type the merchant code');
+  await page.getByRole('textbox', { name: 'Merchant code' }).fill(shop.merchantCode);
   await press('Next');
   await enterAmount(page, 3000);
   await press('Pay ₩3,000');

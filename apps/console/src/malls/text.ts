@@ -21,7 +21,7 @@ export const ko = {
   refusals: {
     MALL_EXISTS: '이미 온라인몰이 있는 가맹점이에요.',
     MALL_URL_INSECURE: '주소는 https://로 시작해야 해요.',
-    MERCHANT_NOT_FOUND: '이 코드로 등록된 가맹점이 없어요.',
+    MERCHANT_NOT_FOUND: '이 번호로 등록된 가맹점이 없어요.',
     MERCHANT_UNAVAILABLE: '승인된 가맹점만 온라인몰을 열 수 있어요.',
   },
 };

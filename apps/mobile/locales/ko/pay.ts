@@ -9,22 +9,22 @@ export const pay = {
     torchOn: '손전등 켜기',
     torchOff: '손전등 끄기',
     foreign: '시장상품권 QR이 아니에요. 가게의 결제 QR을 비춰 주세요.',
-    damaged: 'QR이 손상됐어요. 다시 비추거나 가게 코드를 입력해 주세요.',
+    damaged: 'QR이 손상됐어요. 다시 비추거나 가맹점 번호를 입력해 주세요.',
     again: '다시 스캔하기',
   },
   camera: {
     title: '카메라로 가게 QR을 읽어요',
     askable:
-      '카메라는 QR을 읽는 동안에만 써요. 허용하지 않아도 가게 코드를 입력해서 결제할 수 있어요.',
-    blocked: '카메라 권한이 꺼져 있어요. 설정에서 켜거나, 가게 코드를 입력해서 결제하세요.',
-    unavailable: '카메라를 켤 수 없어요. 가게 코드를 입력해서 결제하세요.',
+      '카메라는 QR을 읽는 동안에만 써요. 허용하지 않아도 가맹점 번호를 입력해서 결제할 수 있어요.',
+    blocked: '카메라 권한이 꺼져 있어요. 설정에서 켜거나, 가맹점 번호를 입력해서 결제하세요.',
+    unavailable: '카메라를 켤 수 없어요. 가맹점 번호를 입력해서 결제하세요.',
     allow: '카메라 허용하기',
   },
   code: {
-    open: '가게 코드 직접 입력',
-    label: '가게 코드',
+    open: '가맹점 번호 직접 입력',
+    label: '가맹점 번호',
     hint: '가게 QR 아래에 적힌 숫자 8자리예요.',
-    wrong: '없는 코드예요. 숫자 8자리를 다시 확인해 주세요.',
+    wrong: '없는 번호예요. 숫자 8자리를 다시 확인해 주세요.',
   },
   price: {
     title: '결제하기',
@@ -66,7 +66,7 @@ export const pay = {
     Cancelled: '가게에서 취소해서 잔액으로 돌려 드렸어요.',
   },
   refusals: {
-    MERCHANT_NOT_FOUND: '이 코드로 등록된 가게가 없어요.',
+    MERCHANT_NOT_FOUND: '이 번호로 등록된 가게가 없어요.',
     MERCHANT_UNAVAILABLE: '이 가게는 지금 상품권을 받을 수 없어요.',
     OWN_MERCHANT: '내 가게에서는 결제할 수 없어요.',
   } satisfies RefusalTexts<typeof paymentRefusals>,
