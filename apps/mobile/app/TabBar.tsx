@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components';
-import { colors, radius, raised, space } from '@/theme';
+import { Icon, TAB_ICON_SIZE, Tab, TabList } from '@/components';
+import { colors, radius, raised } from '@/theme';
 import type { TabParams } from './routes';
 
 const ICONS = {
@@ -13,77 +13,43 @@ const ICONS = {
   Nearby: 'location',
   Settings: 'settings',
 } as const;
-const ICON_SIZE = 24;
 const HOME_SIZE = 56;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;
-        const isActive = index === state.index;
-        const color = isActive ? 'deep' : 'faint';
-        const label = t(`common.tabs.${name}`);
+        const isOpen = index === state.index;
         return (
-          <Touchable
+          <Tab
             key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            // Five labels cannot grow far, so iOS shows a large one on a long press.
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
+            label={t(`common.tabs.${name}`)}
+            icon={ICONS[name]}
+            isOpen={isOpen}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
             {name === 'Home' ? (
-              <View style={[styles.home, isActive && styles.homeActive]}>
-                <Icon name={ICONS.Home} size={ICON_SIZE} color="onBrand" />
+              <View style={[styles.home, isOpen && styles.homeOpen]}>
+                <Icon name={ICONS.Home} size={TAB_ICON_SIZE} color="onBrand" />
               </View>
-            ) : (
-              <Icon
-                name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
-                size={ICON_SIZE}
-                color={color}
-              />
-            )}
-            <Text
-              variant={isActive ? 'tag' : 'caption'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
-            >
-              {label}
-            </Text>
-          </Touchable>
+            ) : null}
+          </Tab>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    backgroundColor: colors.card,
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-  },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-  },
+  tab: { flex: 1 },
   home: {
     ...raised,
     width: HOME_SIZE,
     height: HOME_SIZE,
-    marginTop: ICON_SIZE - HOME_SIZE,
+    marginTop: TAB_ICON_SIZE - HOME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.brand,
@@ -91,5 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderRadius: radius.round,
   },
-  homeActive: { backgroundColor: colors.deep },
+  homeOpen: { backgroundColor: colors.deep },
 });

@@ -22,6 +22,7 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { StatusBadge } from './StatusBadge';
+export { TAB_ICON_SIZE, Tab, TabList } from './Tab';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost, showToast } from './toast';

@@ -1,10 +1,9 @@
 import type { Workplace } from '@voucher/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, Touchable } from '@/components';
-import { colors, space } from '@/theme';
+import { Tab, TabList } from '@/components';
 
 const ICONS = {
   Till: 'home',
@@ -30,50 +29,24 @@ export function ShopTabs({ role, value, onChange }: ShopTabsProps): ReactElement
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View
-      role="tablist"
+    <TabList
       aria-label={t('merchant.mode.title')}
       // The screen keeps clear of the home bar, but the white runs on beneath it.
-      style={[styles.bar, { marginBottom: -bottom, paddingBottom: bottom }]}
+      style={{ marginBottom: -bottom, paddingBottom: bottom }}
     >
-      {TABS[role].map((tab) => {
-        const isOpen = tab === value;
-        const color = isOpen ? 'deep' : 'faint';
-        const label = t(`merchant.tabs.${tab}`);
-        return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-selected={isOpen}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => onChange(tab)}
-            style={styles.tab}
-          >
-            <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} color={color} />
-            <Text
-              variant="tag"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+      {TABS[role].map((tab) => (
+        <Tab
+          key={tab}
+          label={t(`merchant.tabs.${tab}`)}
+          icon={ICONS[tab]}
+          isOpen={tab === value}
+          onPress={() => onChange(tab)}
+          style={styles.tab}
+        />
+      ))}
+    </TabList>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  // Equal fifths of a small phone would cut "Settlements" short.
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
-});
+// Equal fifths of a small phone would cut "Settlements" short.
+const styles = StyleSheet.create({ tab: { flexGrow: 1, flexShrink: 1 } });
