@@ -31,7 +31,7 @@ export const settings: Translation<typeof korean> = {
     },
     camera: {
       title: 'Camera (optional)',
-      purpose: "To scan a shop's QR and take photos to attach. Without it, type the shop's code.",
+      purpose: "To scan a shop's QR and take photos to attach. Without it, type the merchant code.",
     },
     photos: {
       title: 'Photos and files (optional)',
