@@ -70,3 +70,16 @@ test('on the smallest phone, a top-up, a payment and a gift need only a keyboard
   expect((await user.wallet()).balance).toBe(24_000);
   expect((await friend.wallet()).balance).toBe(20_000);
 });
+
+test('the Tab key stays out of a tab that was left', async ({ page, user }) => {
+  await user.topUp(10_000);
+  await page.goto('/');
+  await expect(page.getByTestId('balance')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings', exact: true })).toBeVisible();
+
+  for (let presses = 0; presses < 30; presses++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
+  }
+});

@@ -7,6 +7,7 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { queryClient } from '@/api/queryClient';
 import { ToastHost } from '@/components';
 import { i18n } from '@/locales';
@@ -18,6 +19,8 @@ import { RootNavigator } from './RootNavigator';
 import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
+// A phone's default. Without it, a browser still draws a tab that was left, and the Tab key enters it.
+enableScreens();
 
 const theme: Theme = {
   ...DefaultTheme,
