@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHardwareKeys, type KeyHandlers } from '@/hooks/useHardwareKeys';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { radius, sizes, space } from '@/theme';
-import { KeypadKey, type Key } from './KeypadKey';
+import { space } from '@/theme';
+import { KeypadKey, keyShape, type Key } from './KeypadKey';
 
 interface KeypadProps extends KeyHandlers {
   /** Runs on a long press of the erase key. */
@@ -40,7 +40,6 @@ export function Keypad({
     ...['123', '456', '789'].map((row) => [...row].map(digit)),
     [extraKey, digit('0'), erase],
   ];
-  const shape = [round ? styles.round : styles.wide, isShort && styles.low];
 
   return (
     <View ref={keypad} style={[!isShort && styles.spaced, disabled && styles.off]}>
@@ -48,9 +47,9 @@ export function Keypad({
         <View key={rowIndex} style={[styles.row, round && styles.roundRow]}>
           {row.map((key, index) =>
             key ? (
-              <KeypadKey key={index} {...key} shape={shape} round={round} disabled={disabled} />
+              <KeypadKey key={index} {...key} round={round} low={isShort} disabled={disabled} />
             ) : (
-              <View key={index} style={shape} />
+              <View key={index} style={keyShape(round, isShort)} />
             ),
           )}
         </View>
@@ -64,7 +63,4 @@ const styles = StyleSheet.create({
   off: { opacity: 0.4 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   roundRow: { gap: space.xl, marginBottom: space.xs },
-  wide: { flex: 1, minHeight: 52, borderRadius: radius.row },
-  round: { width: sizes.key, minHeight: sizes.key, borderRadius: radius.round },
-  low: { minHeight: sizes.touch },
 });
