@@ -5,8 +5,8 @@ import { AuthPromptHost } from '@/screens/confirmation/AuthPromptHost';
 import { PushListener } from '@/screens/notifications/PushListener';
 import { SignInFlow } from '@/screens/signIn/SignInFlow';
 import { useSession } from '@/stores/session';
-import { moneyLayout } from './moneyLayout';
 import { stackScreens, type StackParams } from './routes';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useLanguageSync } from './useLanguageSync';
 
@@ -28,13 +28,13 @@ export function RootNavigator(): ReactElement {
         {isReady ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {stackScreens.map(([name, { component, money, options }]) => (
+            {stackScreens.map(([name, entry]) => (
               <Stack.Screen
                 key={name}
                 name={name}
-                component={component}
-                options={options}
-                layout={money && moneyLayout}
+                component={entry.component}
+                options={entry.options}
+                layout={screenLayout(entry)}
               />
             ))}
           </>

@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { HeaderFirst } from '@/components/HeaderFirst';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
 import { PayQrScreen } from '@/screens/pay/PayQrScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { moneyLayout } from './moneyLayout';
 import type { TabParams } from './routes';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { useWarmUp } from './useWarmUp';
 
@@ -25,9 +24,9 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="History"
         component={HistoryScreen}
-        layout={({ children }) => <HeaderFirst>{children}</HeaderFirst>}
+        layout={screenLayout({ title: 'history.title' })}
       />
-      <Tab.Screen name="PayQr" component={PayQrScreen} layout={moneyLayout} />
+      <Tab.Screen name="PayQr" component={PayQrScreen} layout={screenLayout({ money: true })} />
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Nearby" component={NearbyScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

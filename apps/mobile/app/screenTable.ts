@@ -1,4 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 export interface ScreenEntry {
@@ -9,6 +10,8 @@ export interface ScreenEntry {
   path?: string;
   /** Blocked when the device fails the launch check. */
   money?: true;
+  /** For a screen that takes long to draw: this answers the tap, and the screen follows. */
+  title?: ParseKeys;
   options?: NativeStackNavigationOptions;
 }
 

@@ -15,7 +15,6 @@ import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, space } from '@/theme';
 import { Footer } from './Footer';
-import { AfterHeader } from './HeaderFirst';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -31,7 +30,7 @@ interface ScreenProps {
   /** With `false` the children fill the screen, unpadded: for a list, a map or a web view. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Screen({
@@ -80,32 +79,29 @@ export function Screen({
         </View>
         <View style={styles.right}>{headerRight}</View>
       </View>
-      <AfterHeader>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              // A keyboard must be able to scroll a page that holds no control.
-              tabIndex={Platform.OS === 'web' ? 0 : undefined}
-              onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setPageHeight(height)}
-              contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
-              refreshControl={
-                onRefresh && (
-                  <RefreshControl {...pull} tintColor={colors.brand} colors={[colors.brand]} />
-                )
-              }
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {footer ? (
-            <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer>
-          ) : null}
-        </KeyboardAvoidingView>
-      </AfterHeader>
+
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            // A keyboard must be able to scroll a page that holds no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setPageHeight(height)}
+            contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl {...pull} tintColor={colors.brand} colors={[colors.brand]} />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <Footer coversPage={pageHeight - viewHeight > space.lg}>{footer}</Footer> : null}
+      </KeyboardAvoidingView>
     </View>
   );
 }

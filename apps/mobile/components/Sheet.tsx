@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSecondPass } from '@/hooks/useSecondPass';
 import { colors, column, radius, sizes, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -38,7 +39,7 @@ function OpenSheet({ onClose, title, hideTitle, tall, children }: SheetProps): R
   const topInset = insets.top + space.xs;
   const [roomHeight, setRoomHeight] = useState<number>();
   // The scrim answers the tap at once. The sheet starts below the screen, so it can come second.
-  const isSheetDue = useDeferredValue(true, false);
+  const isSheetDue = useSecondPass();
   const dismiss = (): void => onClose?.();
   useEffect(() => Keyboard.dismiss(), []);
 

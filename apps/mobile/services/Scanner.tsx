@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type BarcodeScanningResult } from 'expo-camera';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSecondPass } from '@/hooks/useSecondPass';
 import './qrDecoder';
 
 /** A code counts as newly shown once it has been out of view this long. */
@@ -20,7 +21,7 @@ interface ScannerProps {
 /** Fills its parent. Mount it only once the camera permission is granted. */
 export function Scanner(props: ScannerProps): ReactElement | null {
   // A camera is slow to start, so the screen around it is drawn first.
-  const isDue = useDeferredValue(true, false);
+  const isDue = useSecondPass();
   // A camera left mounted under another screen can stop scanning.
   return useIsFocused() && isDue ? <RunningCamera {...props} /> : null;
 }

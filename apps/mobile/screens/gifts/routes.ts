@@ -11,7 +11,7 @@ export type GiftParams = {
 };
 
 export const giftScreens: ScreenTable<GiftParams> = {
-  Gift: { component: GiftScreen, path: 'gift', money: true },
+  Gift: { component: GiftScreen, path: 'gift', money: true, title: 'gifts.title' },
   Gifts: { component: GiftsScreen, path: 'gifts' },
   GiftDetail: { component: GiftDetailScreen, path: 'gifts/:id' },
 };

@@ -11,10 +11,15 @@ interface MonthPickerProps {
   onChange: (month: string | undefined) => void;
 }
 
-export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement {
+function useMonthName(): (month: string | undefined) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  const [isOpen, setOpen] = useState(false);
+  return (month) => (month ? format.month(month) : t('history.allMonths'));
+}
+
+function MonthChoices({ month, onChange }: MonthPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const nameOf = useMonthName();
   const { data: me } = useMe();
   const { data: history, dataUpdatedAt } = useHistory();
 
@@ -26,8 +31,25 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement
     times.length > 0
       ? monthsBetween(new Date(Math.min(...times)), new Date(Math.max(...times)))
       : [];
-  const nameOf = (choice: string | undefined): string =>
-    choice ? format.month(choice) : t('history.allMonths');
+
+  return (
+    <ChoiceGroup label={t('history.month')}>
+      {[undefined, ...months].map((choice) => (
+        <ChoiceRow
+          key={choice ?? 'all'}
+          title={nameOf(choice)}
+          selected={choice === month}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </ChoiceGroup>
+  );
+}
+
+export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useMonthName()(month);
+  const [isOpen, setOpen] = useState(false);
 
   return (
     <>
@@ -35,24 +57,18 @@ export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement
         variant="quiet"
         compact
         icon="calendar-outline"
-        label={nameOf(month)}
-        accessibilityLabel={`${t('history.month')}: ${nameOf(month)}`}
+        label={name}
+        accessibilityLabel={`${t('history.month')}: ${name}`}
         onPress={() => setOpen(true)}
       />
       <Sheet open={isOpen} onClose={() => setOpen(false)} title={t('history.month')}>
-        <ChoiceGroup label={t('history.month')}>
-          {[undefined, ...months].map((choice) => (
-            <ChoiceRow
-              key={choice ?? 'all'}
-              title={nameOf(choice)}
-              selected={choice === month}
-              onPress={() => {
-                setOpen(false);
-                onChange(choice);
-              }}
-            />
-          ))}
-        </ChoiceGroup>
+        <MonthChoices
+          month={month}
+          onChange={(choice) => {
+            setOpen(false);
+            onChange(choice);
+          }}
+        />
       </Sheet>
     </>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goToTab } from '@/app/navigation';
 import { Banner, Icon, IconButton, Text, Touchable } from '@/components';
 import { useOnline } from '@/hooks/useOnline';
+import { useSecondPass } from '@/hooks/useSecondPass';
 import { haptics } from '@/services/haptics';
 import { Scanner } from '@/services/Scanner';
 import { colors, radius, space } from '@/theme';
@@ -25,6 +26,7 @@ export function Viewfinder({ paused, onShop, onType, onError }: ViewfinderProps)
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useOnline();
+  const isFrameDue = useSecondPass();
   const [torch, setTorch] = useState(false);
   const [reading, setReading] = useState<ReturnType<typeof readStoreQr>>();
 
@@ -69,30 +71,32 @@ export function Viewfinder({ paused, onShop, onType, onError }: ViewfinderProps)
           style={styles.glass}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
-        <ScanFrame />
-        <View style={styles.message}>
-          {reading?.problem ? (
-            <Banner tone="danger" body={t(`pay.scan.${reading.problem}`)} />
-          ) : isOnline ? (
-            <Text variant="label" color="onBrand" center style={styles.hint}>
-              {t('pay.scan.hint')}
+      {isFrameDue && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <ScanFrame />
+          <View style={styles.message}>
+            {reading?.problem ? (
+              <Banner tone="danger" body={t(`pay.scan.${reading.problem}`)} />
+            ) : isOnline ? (
+              <Text variant="label" color="onBrand" center style={styles.hint}>
+                {t('pay.scan.hint')}
+              </Text>
+            ) : (
+              <Banner
+                tone="warning"
+                icon="cloud-offline-outline"
+                body={t('common.offline.moneyDisabled')}
+              />
+            )}
+          </View>
+          <Touchable onPress={onType} style={styles.pill}>
+            <Icon name="keypad-outline" size={20} color="deep" />
+            <Text variant="label" color="deep" style={styles.shrink}>
+              {t('pay.code.open')}
             </Text>
-          ) : (
-            <Banner
-              tone="warning"
-              icon="cloud-offline-outline"
-              body={t('common.offline.moneyDisabled')}
-            />
-          )}
-        </View>
-        <Touchable onPress={onType} style={styles.pill}>
-          <Icon name="keypad-outline" size={20} color="deep" />
-          <Text variant="label" color="deep" style={styles.shrink}>
-            {t('pay.code.open')}
-          </Text>
-        </Touchable>
-      </ScrollView>
+          </Touchable>
+        </ScrollView>
+      )}
     </View>
   );
 }

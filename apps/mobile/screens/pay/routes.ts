@@ -8,6 +8,11 @@ export type PayParams = {
 };
 
 export const payScreens: ScreenTable<PayParams> = {
-  PayAmount: { component: PayAmountScreen, path: 'pay/:merchantCode', money: true },
+  PayAmount: {
+    component: PayAmountScreen,
+    path: 'pay/:merchantCode',
+    money: true,
+    title: 'pay.price.title',
+  },
   PaymentDetail: { component: PaymentDetailScreen, path: 'payments/:id' },
 };

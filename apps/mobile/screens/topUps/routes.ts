@@ -12,7 +12,7 @@ export type TopUpParams = {
 };
 
 export const topUpScreens: ScreenTable<TopUpParams> = {
-  TopUp: { component: TopUpScreen, path: 'top-up', money: true },
+  TopUp: { component: TopUpScreen, path: 'top-up', money: true, title: 'topUps.title' },
   TopUpDetail: { component: TopUpDetailScreen, path: 'top-ups/:id' },
   RefundRequest: { component: RefundRequestScreen, path: 'top-ups/:id/refund', money: true },
   RefundPolicy: { component: RefundPolicyScreen, path: 'refund-policy' },
