@@ -17,6 +17,9 @@ import { PasswordPad } from './PasswordPad';
 import { PatternPad } from './PatternPad';
 import { useTries } from './useTries';
 
+/** Any larger, and the summary pushes the last keys off a small screen. */
+const SUMMARY_GROWTH = 1.5;
+
 export function AuthPrompt({ summary, isSending, refusal, submit, cancel }: Prompt): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -58,7 +61,13 @@ export function AuthPrompt({ summary, isSending, refusal, submit, cancel }: Prom
     <>
       <View style={styles.summary}>
         {!isShort && <IconTile name="shield-checkmark-outline" size={48} round />}
-        <Text variant="title" heading={2} center style={styles.title}>
+        <Text
+          variant="title"
+          heading={2}
+          center
+          maxFontSizeMultiplier={SUMMARY_GROWTH}
+          style={styles.title}
+        >
           {summary.title}
         </Text>
         {summary.amount !== undefined && (
@@ -67,7 +76,7 @@ export function AuthPrompt({ summary, isSending, refusal, submit, cancel }: Prom
           </Text>
         )}
         {summary.detail ? (
-          <Text color="secondary" center>
+          <Text color="secondary" center maxFontSizeMultiplier={SUMMARY_GROWTH}>
             {summary.detail}
           </Text>
         ) : null}
