@@ -78,6 +78,17 @@ test('a top-up raises the balance by its face amount', async () => {
   expect(await balance()).toBe(110_000);
 });
 
+test("the prompt's summary grows less than the phone's largest text, to leave room for the keys", async () => {
+  await launchSignedIn({ topUp: 10_000 });
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Top-up' }))[0]);
+  await enterAmount(50_000);
+  await press('Next');
+  await press('Top up ₩50,000');
+
+  for (const line of ['Voucher top-up', /^₩45,000 from/])
+    expect((await screen.findByText(line)).props.maxFontSizeMultiplier).toBeLessThanOrEqual(1.5);
+});
+
 test('a gift reaches a user', async () => {
   const friend = await fake.addUser({ name: '이영희' });
   const user = await launchSignedIn({ topUp: 50_000 });
