@@ -4,7 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -20,7 +20,7 @@ import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
 // A phone's default. Without it, a browser still draws a tab that was left, and the Tab key enters it.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const theme: Theme = {
   ...DefaultTheme,
