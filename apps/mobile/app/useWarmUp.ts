@@ -1,11 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { readPhone } from '@voucher/core';
-import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
-import { Keyboard, Modal } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { AmountEntry, PagedList, Sheet, TextField } from '@/components';
 import { AuthPrompt } from '@/screens/confirmation/AuthPrompt';
 import { PasswordPad } from '@/screens/confirmation/PasswordPad';
@@ -14,14 +9,12 @@ import { haptics } from '@/services/haptics';
 import { Scanner } from '@/services/Scanner';
 import { usePermission } from '@/services/usePermission';
 
-const STEP_MS = 50;
+const STEP_MS = 100;
 
 /** A module runs when one of its exports is first read (see metro.config.js). */
 const STEPS: (() => unknown)[] = [
+  () => Sheet,
   () => [AmountEntry, TextField, haptics, AuthPrompt, PasswordPad],
-  () => Animated.View,
-  () => [Gesture.Pan(), GestureDetector],
-  () => [Sheet, Modal, Keyboard, BottomSheet, BottomSheetScrollView, randomUUID()],
   () => [Viewfinder, Scanner],
   () => readPhone(''),
   () => [PagedList, FlashList],
